@@ -1,0 +1,25 @@
+import type { AnswerReveal, ClockArea, Level, Mode } from '../settings';
+
+export const MAX_NOTE_LENGTH = 200;
+
+export type LogEntry = {
+    id: string;
+    challengeId: string;
+    /** Local ISO time with its offset, such as `2027-03-26T09:12:00+11:00`. */
+    startedAt: string;
+    durationSec: number;
+    steps: number;
+    prompts: number;
+    level: Level;
+    intervalSec: number;
+    mode: Mode;
+    clockArea: ClockArea;
+    answerReveal: AnswerReveal;
+    note: string;
+    createdAt: string;
+};
+
+/** The `YYYY-MM-DD` date on which `entry` was recorded, whatever the device's time zone is now. */
+export function getEntryDate(entry: LogEntry): string {
+    return entry.startedAt.slice(0, 10);
+}
