@@ -1,0 +1,58 @@
+import type { Vocabulary } from '../vocabulary';
+
+export const DUTCH: Vocabulary = {
+    // Without its accents, "één" is the unstressed article.
+    numbers: [
+        'één',
+        'twee',
+        'drie',
+        'vier',
+        'vijf',
+        'zes',
+        'zeven',
+        'acht',
+        'negen',
+        'tien',
+        'elf',
+        'twaalf',
+    ],
+    hours: [
+        'één uur',
+        'twee uur',
+        'drie uur',
+        'vier uur',
+        'vijf uur',
+        'zes uur',
+        'zeven uur',
+        'acht uur',
+        'negen uur',
+        'tien uur',
+        'elf uur',
+        'twaalf uur',
+    ],
+    // eSpeak NG stresses compound numbers correctly only when they are digits.
+    minutes: ['precies', '5', '10', '15', '20', '25', '30', '35', '40', '45', '50', '55'],
+    durations: {
+        5: 'vijf minuten',
+        10: 'tien minuten',
+        15: 'vijftien minuten',
+        20: 'twintig minuten',
+        30: 'dertig minuten',
+    },
+    months: [
+        'januari',
+        'februari',
+        'maart',
+        'april',
+        'mei',
+        'juni',
+        'juli',
+        'augustus',
+        'september',
+        'oktober',
+        'november',
+        'december',
+    ],
+    plus: 'plus',
+    pairSeparator: 'dan',
+};
