@@ -1,3 +1,5 @@
+import sortedIndexBy from 'lodash/sortedIndexBy';
+
 import type { AnswerReveal, ClockArea, Level, Mode } from '../settings';
 
 export const MAX_NOTE_LENGTH = 200;
@@ -22,4 +24,18 @@ export type LogEntry = {
 /** The `YYYY-MM-DD` date on which `entry` was recorded, whatever the device's time zone is now. */
 export function getEntryDate(entry: LogEntry): string {
     return entry.startedAt.slice(0, 10);
+}
+
+/** Sorts by instant: `startedAt` strings with different offsets do not sort as text. */
+export function sortNewestFirst(entries: LogEntry[]): LogEntry[] {
+    return entries
+        .map((entry) => ({ entry, startedAtMs: Date.parse(entry.startedAt) }))
+        .sort((first, second) => second.startedAtMs - first.startedAtMs)
+        .map(({ entry }) => entry);
+}
+
+/** Inserts `newEntry` into `entries`, which is newest first. */
+export function insertEntry(entries: LogEntry[], newEntry: LogEntry): LogEntry[] {
+    const index = sortedIndexBy(entries, newEntry, (entry) => -Date.parse(entry.startedAt));
+    return entries.slice(0, index).concat(newEntry, entries.slice(index));
 }
