@@ -1,0 +1,78 @@
+import dayjs from 'dayjs';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LogEntry } from '@/domain/activity/log-entry';
+import { createLogEntry, isLoggable } from '@/domain/session/result';
+import type { Session } from '@/domain/session/types';
+import type { Services } from '@/services/types';
+import { readDraft, removeDraft, writeDraft } from '@/storage/log-repository';
+
+import type { LogStore } from './log-store';
+
+/** `recovered` is a draft that an earlier launch left unsaved. */
+export type SummaryStatus = 'finished' | 'recovered' | 'saveFailed' | 'tooShort';
+
+export type Summary = { entry: LogEntry; status: SummaryStatus };
+
+type SummaryState = {
+    /** Outlives `isOpen`, so that the screen keeps its content while it animates out. */
+    summary: Summary | null;
+    isOpen: boolean;
+    /** A failed write is ignored: it must not interrupt the exercise, and Save reports its own. */
+    saveDraft(finishedSession: Session): void;
+    openSummary(finishedSession: Session): void;
+    setNote(note: string): void;
+    saveEntry(): void;
+    closeSummary(): void;
+};
+
+export type SummaryStore = StoreApi<SummaryState>;
+
+export function createSummaryStore({ keyValueStore }: Services, logStore: LogStore): SummaryStore {
+    const draft = readDraft(keyValueStore);
+    const isDraftUnsaved =
+        draft !== null && !logStore.getState().entries.some((entry) => entry.id === draft.id);
+
+    return createStore<SummaryState>()((set, get) => ({
+        summary: isDraftUnsaved ? { entry: draft, status: 'recovered' } : null,
+        isOpen: isDraftUnsaved,
+
+        saveDraft(finishedSession) {
+            if (isLoggable(finishedSession)) {
+                writeDraft(keyValueStore, createLogEntry(finishedSession, dayjs().format()));
+            }
+        },
+
+        openSummary(finishedSession) {
+            const entry = createLogEntry(finishedSession, dayjs().format());
+            const status = isLoggable(finishedSession) ? 'finished' : 'tooShort';
+            set({ summary: { entry, status }, isOpen: true });
+        },
+
+        setNote(note) {
+            const { summary, isOpen } = get();
+            if (summary && isOpen) {
+                const entry = { ...summary.entry, note };
+                set({ summary: { ...summary, entry } });
+                writeDraft(keyValueStore, entry);
+            }
+        },
+
+        saveEntry() {
+            const { summary, isOpen, closeSummary } = get();
+            if (!summary || !isOpen) {
+                return;
+            }
+            if (logStore.getState().addEntry({ ...summary.entry, createdAt: dayjs().format() })) {
+                closeSummary();
+            } else {
+                set({ summary: { ...summary, status: 'saveFailed' } });
+            }
+        },
+
+        closeSummary() {
+            removeDraft(keyValueStore);
+            set({ isOpen: false });
+        },
+    }));
+}
