@@ -1,0 +1,3 @@
+export const ImpactFeedbackStyle = { Light: 'light', Medium: 'medium', Heavy: 'heavy' };
+
+export const impactAsync = jest.fn(async () => {});
