@@ -4,7 +4,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { type Clip, writeAssetsModule, writeClipFiles, writeDurations } from './output';
-import { processSamples, readSpeech } from './processing';
+import { normaliseLevel, processSpeech } from './processing';
+import { readSamples } from './sox';
 import { createVoices, type OpenJtalkPaths } from './synthesis';
 import { synthesiseTone, TONES } from './tones';
 import { listPhrases } from './vocabulary';
@@ -35,7 +36,7 @@ function createSpeechClips(openJtalkPaths: OpenJtalkPaths): Clip[] {
 
                 return {
                     id: `${language}/${key}`,
-                    samples: processSamples(readSpeech(speechPath)),
+                    samples: processSpeech(readSamples(speechPath)),
                 };
             }),
         );
@@ -47,7 +48,7 @@ function createSpeechClips(openJtalkPaths: OpenJtalkPaths): Clip[] {
 function createToneClips(): Clip[] {
     return Object.entries(TONES).map(([key, tone]) => ({
         id: `tones/${key}`,
-        samples: processSamples(synthesiseTone(tone)),
+        samples: normaliseLevel(synthesiseTone(tone)),
     }));
 }
 

@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { SAMPLE_RATE_HZ, writeWav } from './processing';
+import { SAMPLE_RATE_HZ, writeWav } from './sox';
 
 export type Clip = {
     /** `<language>/<key>` or `tones/<key>`. */

@@ -1,74 +1,61 @@
-import { execFileSync } from 'node:child_process';
+import { applyEffects, SAMPLE_RATE_HZ } from './sox';
 
-export const SAMPLE_RATE_HZ = 16_000;
-
-/** The SoX format options that describe a `Float32Array` of samples from -1 to 1. */
-const RAW_FORMAT = ['-t', 'f32', '-c', '1', '-r', String(SAMPLE_RATE_HZ)];
+/** A phone speaker cannot reproduce lower frequencies, so they only use up headroom. */
+const HIGH_PASS_HZ = 120;
 /** Relative to the clip's peak. A higher threshold cuts off final consonants. */
 const SILENCE_THRESHOLD_DB = -44;
-const FADE_MS = 5;
+const FADE_SEC = 0.005;
 const TARGET_RMS_DB = -16;
 const MAX_PEAK_DB = -2;
+const MAX_CREST_FACTOR_DB = 12;
 
-/** Reads the audio file at `inputPath`, without the bass that a phone speaker cannot reproduce. */
-export function readSpeech(inputPath: string): Float32Array {
-    // The attenuation leaves headroom for the filter and the resampler.
-    const effects = ['gain', '-6', 'highpass', '120'];
-    const bytes = execFileSync('sox', ['-R', inputPath, ...RAW_FORMAT, '-', ...effects]);
+/** Filters, trims and levels `samples`, so that clips start at once and join at equal loudness. */
+export function processSpeech(samples: Float32Array): Float32Array {
+    const trimmedSamples = trimSilence(applyEffects(samples, [`highpass ${HIGH_PASS_HZ}`]));
+    const fadedSamples = applyEffects(trimmedSamples, [
+        `fade t ${FADE_SEC}`,
+        `reverse fade t ${FADE_SEC} reverse`,
+    ]);
 
-    return new Float32Array(Uint8Array.from(bytes).buffer);
+    return normaliseLevel(limitPeaks(fadedSamples));
 }
 
-/** Writes 16-bit PCM with no dither (`-D`), so that equal `samples` give equal files. */
-export function writeWav(samples: Float32Array, outputPath: string): void {
-    const options = ['-R', '-D', ...RAW_FORMAT, '-', '-e', 'signed', '-b', '16', outputPath];
-    execFileSync('sox', options, { input: samples });
+/** Scales `samples` to `TARGET_RMS_DB`, or as near to it as `MAX_PEAK_DB` allows. */
+export function normaliseLevel(samples: Float32Array): Float32Array {
+    const gainDb = Math.min(TARGET_RMS_DB - getRmsDb(samples), MAX_PEAK_DB - getPeakDb(samples));
+
+    return samples.map((sample) => sample * 10 ** (gainDb / 20));
 }
 
-/** Trims, fades and levels `samples`, so that clips start at once and join at equal loudness. */
-export function processSamples(samples: Float32Array): Float32Array {
-    return normaliseLevel(fadeEnds(trimSilence(samples)));
-}
-
-export function getSampleCount(durationMs: number): number {
-    return Math.round((durationMs * SAMPLE_RATE_HZ) / 1000);
-}
-
-/** Keeps `FADE_MS` at each end, so that the fades do not soften a plosive. */
+/** Keeps `FADE_SEC` of silence at each end, so that the fades do not soften a plosive. */
 function trimSilence(samples: Float32Array): Float32Array {
-    const threshold = getPeak(samples) * convertDbToRatio(SILENCE_THRESHOLD_DB);
-    const isAudible = (sample: number): boolean => Math.abs(sample) >= threshold;
-    const startIndex = Math.max(0, samples.findIndex(isAudible) - getSampleCount(FADE_MS));
-    const endIndex = samples.findLastIndex(isAudible) + getSampleCount(FADE_MS);
+    const thresholdDb = getPeakDb(samples) + SILENCE_THRESHOLD_DB;
+    const isAudible = (sample: number): boolean => convertToDb(sample) >= thresholdDb;
+    const fadeSampleCount = FADE_SEC * SAMPLE_RATE_HZ;
+    const startIndex = Math.max(0, samples.findIndex(isAudible) - fadeSampleCount);
 
-    return samples.slice(startIndex, endIndex);
+    return samples.slice(startIndex, samples.findLastIndex(isAudible) + fadeSampleCount);
 }
 
-function fadeEnds(samples: Float32Array): Float32Array {
-    return samples.map((sample, index) => {
-        const distanceToEnd = Math.min(index, samples.length - 1 - index);
+/** Without a limiter, eSpeak NG's peaks hold its clips about 4 dB below `TARGET_RMS_DB`. */
+function limitPeaks(samples: Float32Array): Float32Array {
+    const limitDb = getRmsDb(samples) + MAX_CREST_FACTOR_DB;
+    const transferFunction = `${limitDb},${limitDb},0,${limitDb}`;
 
-        return sample * Math.min(1, distanceToEnd / getSampleCount(FADE_MS));
-    });
+    // Immediate attack, 20 ms release, no output gain, initial level -90 dB, 2 ms look-ahead.
+    return applyEffects(samples, [`compand 0,0.02 ${transferFunction} 0 -90 0.002`]);
 }
 
-function normaliseLevel(samples: Float32Array): Float32Array {
-    const gain = Math.min(
-        convertDbToRatio(TARGET_RMS_DB) / getRms(samples),
-        convertDbToRatio(MAX_PEAK_DB) / getPeak(samples),
-    );
-
-    return samples.map((sample) => sample * gain);
+function getPeakDb(samples: Float32Array): number {
+    return convertToDb(samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0));
 }
 
-function getPeak(samples: Float32Array): number {
-    return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+function getRmsDb(samples: Float32Array): number {
+    const sumOfSquares = samples.reduce((sum, sample) => sum + sample ** 2, 0);
+
+    return convertToDb(Math.sqrt(sumOfSquares / samples.length));
 }
 
-function getRms(samples: Float32Array): number {
-    return Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
-}
-
-function convertDbToRatio(decibels: number): number {
-    return 10 ** (decibels / 20);
+function convertToDb(amplitude: number): number {
+    return 20 * Math.log10(Math.abs(amplitude));
 }

@@ -6,7 +6,7 @@ import { DUTCH } from './vocabularies/dutch';
 import { ENGLISH } from './vocabularies/english';
 import { FRENCH } from './vocabularies/french';
 import { GERMAN } from './vocabularies/german';
-import { JAPANESE, JAPANESE_MONOSYLLABLES } from './vocabularies/japanese';
+import { JAPANESE, JAPANESE_SHORT_WORDS } from './vocabularies/japanese';
 import { MANDARIN } from './vocabularies/mandarin';
 import { SPANISH } from './vocabularies/spanish';
 import type { Vocabulary } from './vocabulary';
@@ -59,7 +59,7 @@ function createOpenJtalkSynthesiser(paths: OpenJtalkPaths): Synthesiser {
     const voiceOptions = ['-x', paths.dictionaryDirectory, '-m', paths.voicePath, '-g', '-6'];
 
     return (text, outputPath) => {
-        const rate = JAPANESE_MONOSYLLABLES.includes(text) ? '0.7' : '0.9';
+        const rate = JAPANESE_SHORT_WORDS.includes(text) ? '0.7' : '0.9';
         const options = [...voiceOptions, '-r', rate, '-ow', outputPath];
         execFileSync('open_jtalk', options, { input: text });
     };

@@ -1,23 +1,21 @@
-import sum from 'lodash/sum';
-import sumBy from 'lodash/sumBy';
-
-import { getSampleCount, SAMPLE_RATE_HZ } from './processing';
+import { synthesiseSamples } from './sox';
 
 type Note = {
     frequencyHz: number;
-    startMs: number;
-    durationMs: number;
+    durationSec: number;
 };
 
 type Tone = {
-    /** The amplitude of each harmonic, starting with the fundamental. */
+    /** The amplitude of each harmonic, starting with the fundamental. Their sum is below 1. */
     harmonics: number[];
+    /** Played one after the other. */
     notes: Note[];
 };
 
-const CHIME_HARMONICS = [1, 0.2];
-const BUZZER_HARMONICS = [1, 0.7, 0.6, 0.2];
-const ATTACK_MS = 6;
+const CHIME_HARMONICS = [0.7, 0.14];
+const BUZZER_HARMONICS = [0.35, 0.25, 0.2, 0.07];
+const ATTACK_SEC = 0.006;
+const SUSTAIN_SEC = 0.02;
 
 /**
  * Every fundamental is from 500 to 1500 Hz: phone speakers lose lower ones, and age-related hearing
@@ -27,60 +25,57 @@ export const TONES: Record<string, Tone> = {
     // One plain beep.
     tone_countdown: {
         harmonics: CHIME_HARMONICS,
-        notes: [{ frequencyHz: 784, startMs: 0, durationMs: 160 }],
+        notes: [{ frequencyHz: 784, durationSec: 0.16 }],
     },
-    // Two quick rising notes, so that it is never mistaken for the countdown.
+    // Two quick rising notes.
     tone_prompt: {
         harmonics: CHIME_HARMONICS,
         notes: [
-            { frequencyHz: 1047, startMs: 0, durationMs: 80 },
-            { frequencyHz: 1397, startMs: 70, durationMs: 120 },
+            { frequencyHz: 1047, durationSec: 0.07 },
+            { frequencyHz: 1397, durationSec: 0.12 },
         ],
     },
     // Two low pulses.
     tone_stay: {
         harmonics: BUZZER_HARMONICS,
         notes: [
-            { frequencyHz: 523, startMs: 0, durationMs: 120 },
-            { frequencyHz: 523, startMs: 150, durationMs: 130 },
+            { frequencyHz: 523, durationSec: 0.14 },
+            { frequencyHz: 523, durationSec: 0.14 },
         ],
     },
     // Two slow falling notes.
     tone_rest: {
         harmonics: CHIME_HARMONICS,
         notes: [
-            { frequencyHz: 880, startMs: 0, durationMs: 380 },
-            { frequencyHz: 659, startMs: 280, durationMs: 500 },
+            { frequencyHz: 880, durationSec: 0.28 },
+            { frequencyHz: 659, durationSec: 0.5 },
         ],
     },
     // A rising major arpeggio.
     tone_finish: {
         harmonics: CHIME_HARMONICS,
         notes: [
-            { frequencyHz: 587, startMs: 0, durationMs: 240 },
-            { frequencyHz: 740, startMs: 140, durationMs: 240 },
-            { frequencyHz: 880, startMs: 280, durationMs: 240 },
-            { frequencyHz: 1175, startMs: 420, durationMs: 500 },
+            { frequencyHz: 587, durationSec: 0.14 },
+            { frequencyHz: 740, durationSec: 0.14 },
+            { frequencyHz: 880, durationSec: 0.14 },
+            { frequencyHz: 1175, durationSec: 0.5 },
         ],
     },
 };
 
 export function synthesiseTone({ harmonics, notes }: Tone): Float32Array {
-    const durationMs = Math.max(...notes.map((note) => note.startMs + note.durationMs));
-
-    return Float32Array.from({ length: getSampleCount(durationMs) }, (_, index) => {
-        const timeMs = (index * 1000) / SAMPLE_RATE_HZ;
-
-        return sumBy(notes, (note) => getNoteSample(note, harmonics, timeMs - note.startMs));
-    });
+    return Float32Array.from(notes.flatMap((note) => [...synthesiseNote(note, harmonics)]));
 }
 
-function getNoteSample(note: Note, harmonics: number[], elapsedMs: number): number {
-    const attack = elapsedMs / ATTACK_MS;
-    const decay = 1 - elapsedMs / note.durationMs;
-    const envelope = Math.max(0, Math.min(attack, decay));
-    const phase = (2 * Math.PI * note.frequencyHz * elapsedMs) / 1000;
-    const partials = harmonics.map((amplitude, index) => amplitude * Math.sin((index + 1) * phase));
+function synthesiseNote({ frequencyHz, durationSec }: Note, harmonics: number[]): Float32Array {
+    const channels = harmonics.map((_, index) => `sine ${frequencyHz * (index + 1)}`);
+    const channelVolumes = harmonics.map((amplitude, index) => `${index + 1}v${amplitude}`);
+    const decaySec = durationSec - ATTACK_SEC - SUSTAIN_SEC;
 
-    return envelope * sum(partials);
+    return synthesiseSamples([
+        `channels ${channels.length}`,
+        `synth ${durationSec} ${channels.join(' ')}`,
+        `remix ${channelVolumes.join(',')}`,
+        `fade t ${ATTACK_SEC} ${durationSec} ${decaySec}`,
+    ]);
 }

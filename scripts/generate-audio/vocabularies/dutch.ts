@@ -1,5 +1,9 @@
 import type { Vocabulary } from '../vocabulary';
 
+// Phonemes: eSpeak NG stresses the first syllable of "minuten", and lengthens that of "precies".
+const MINUTEN = "[[min'yt@n]]";
+const PRECIES = "[[pr@s'is]]";
+
 export const DUTCH: Vocabulary = {
     // Without its accents, "één" is the unstressed article.
     numbers: [
@@ -31,13 +35,13 @@ export const DUTCH: Vocabulary = {
         'twaalf uur',
     ],
     // eSpeak NG stresses compound numbers correctly only when they are digits.
-    minutes: ['precies', '5', '10', '15', '20', '25', '30', '35', '40', '45', '50', '55'],
+    minutes: [PRECIES, '5', '10', '15', '20', '25', '30', '35', '40', '45', '50', '55'],
     durations: {
-        5: 'vijf minuten',
-        10: 'tien minuten',
-        15: 'vijftien minuten',
-        20: 'twintig minuten',
-        30: 'dertig minuten',
+        5: `vijf ${MINUTEN}`,
+        10: `tien ${MINUTEN}`,
+        15: `15 ${MINUTEN}`,
+        20: `twintig ${MINUTEN}`,
+        30: `dertig ${MINUTEN}`,
     },
     months: [
         'januari',

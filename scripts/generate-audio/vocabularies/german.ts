@@ -1,6 +1,9 @@
 import type { Vocabulary } from '../vocabulary';
 
-/** Double brackets hold eSpeak NG phonemes, which correct "ein", "fünfundvierzig" and "August". */
+/**
+ * Double brackets hold phonemes for the words that eSpeak NG mispronounces: "ein", "vierzig",
+ * "fünfundvierzig", "Februar" and "August".
+ */
 export const GERMAN: Vocabulary = {
     numbers: [
         'eins',
@@ -39,8 +42,8 @@ export const GERMAN: Vocabulary = {
         'fünfundzwanzig',
         'dreißig',
         'fünfunddreißig',
-        'vierzig',
-        "[[f'ynfUntf,i:rtsIC]]",
+        "[[f'IrtsIC]]",
+        "[[f'ynfUntf,IrtsIC]]",
         'fünfzig',
         'fünfundfünfzig',
     ],
@@ -53,7 +56,7 @@ export const GERMAN: Vocabulary = {
     },
     months: [
         'Januar',
-        'Februar',
+        "[[f'e:bru:,A:r]]",
         'März',
         'April',
         'Mai',

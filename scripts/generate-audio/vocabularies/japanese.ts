@@ -1,7 +1,22 @@
 import type { Vocabulary } from '../vocabulary';
 
-/** The entries that are too short at the normal speaking rate. */
-export const JAPANESE_MONOSYLLABLES = ['ニー', '3', '4', 'ゴー', '9', '10'];
+/** The numbers and hours of two morae, which are too short at the normal speaking rate. */
+export const JAPANESE_SHORT_WORDS = [
+    '1',
+    'ニー',
+    '3',
+    '4',
+    'ゴー',
+    '6',
+    '7',
+    '8',
+    '9',
+    '10',
+    '2時',
+    '4時',
+    '5時',
+    '9時',
+];
 
 export const JAPANESE: Vocabulary = {
     // The digits 2 and 5 are one short mora each, so they are written with a long vowel.

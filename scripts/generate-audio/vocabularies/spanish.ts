@@ -65,5 +65,6 @@ export const SPANISH: Vocabulary = {
         'diciembre',
     ],
     plus: 'más',
-    pairSeparator: 'luego',
+    // "luego" as phonemes: eSpeak NG reads the word with three syllables.
+    pairSeparator: "[[lw'eQo]]",
 };
