@@ -162,7 +162,7 @@ describe('stop', () => {
 
         player.stop();
 
-        expect(audioDevice.getLivePlaylists()).toEqual([]);
+        expect(audioDevice.getLivePlaylists()).toHaveLength(0);
     });
 
     it('restores other audio', async () => {
@@ -190,7 +190,7 @@ describe('stop', () => {
         player.stop();
         await jest.runAllTimersAsync();
 
-        expect(audioDevice.getLivePlaylists()).toEqual([]);
+        expect(audioDevice.getLivePlaylists()).toHaveLength(0);
     });
 
     it('can be called twice', async () => {
@@ -208,7 +208,7 @@ describe('stop', () => {
         player.stop();
         audioDevice.enterForeground();
 
-        expect(audioDevice.getPlayingPlaylists()).toEqual([]);
+        expect(audioDevice.getPlayingPlaylists()).toHaveLength(0);
     });
 
     it.each([0, 15, 1_000])('lets a request play in full %i ms later', async (delayMs) => {
