@@ -1,5 +1,5 @@
-import type { Prompt } from '../challenges/types';
 import type { Session } from './types';
+import type { Prompt } from '../challenges/types';
 
 export function getIntervalMs(session: Session): number {
     return session.settings.intervalSec * 1000;

@@ -1,5 +1,5 @@
-import type { LogEntry } from '../activity/log-entry';
 import type { Session } from './types';
+import type { LogEntry } from '../activity/log-entry';
 
 const MIN_LOGGED_MS = 10_000;
 const DRAFT_PERIOD_MS = 15_000;

@@ -52,3 +52,15 @@ export function getFastestSpokenIntervalSec(
 export function isSpoken(challenge: Challenge, settings: ChallengeSettings): boolean {
     return settings.intervalSec >= getFastestSpokenIntervalSec(challenge, settings);
 }
+
+/** A random prompt at its session rate, or at rate 1 when the session would play tones. */
+export function createPreviewSequence(
+    challenge: Challenge,
+    settings: ChallengeSettings,
+): ClipSequence {
+    const scope = getPromptScope(challenge, settings.level, settings.clockArea);
+    const prompt = challenge.createPrompt({ ...scope, previousPrompt: null });
+    const sequence = createSpeechSequence(prompt, settings.language, settings.intervalSec);
+
+    return isSpoken(challenge, settings) ? sequence : { ...sequence, rate: 1 };
+}

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Speaks each new `message` through the screen reader. `aria-live` does nothing on iOS. */
+export function useAnnouncement(message: string | null): void {
+    useEffect(() => {
+        if (message !== null) {
+            AccessibilityInfo.announceForAccessibility(message);
+        }
+    }, [message]);
+}

@@ -1,0 +1,32 @@
+import { Children, Fragment, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Divider } from './divider';
+
+type RowGroupProps = Pick<ViewProps, 'children' | 'role' | 'aria-label'> & {
+    /** Omits the card, for rows that already lie on a surface. */
+    isBare?: boolean;
+};
+
+const styles = StyleSheet.create((theme) => ({
+    card: {
+        paddingHorizontal: theme.space(5),
+        paddingVertical: theme.space(1),
+        borderRadius: theme.radius.card,
+        backgroundColor: theme.colors.surface,
+    },
+}));
+
+export function RowGroup({ children, isBare = false, ...viewProps }: RowGroupProps): ReactElement {
+    return (
+        <View style={isBare ? undefined : styles.card} {...viewProps}>
+            {Children.toArray(children).map((row, index) => (
+                <Fragment key={index}>
+                    {index > 0 && <Divider />}
+                    {row}
+                </Fragment>
+            ))}
+        </View>
+    );
+}

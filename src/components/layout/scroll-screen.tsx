@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Footer } from './footer';
+import { Screen, type ScreenProps } from './screen';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '../primitives/text';
+
+type ScrollScreenProps = ScreenProps &
+    Pick<ScrollViewProps, 'onScroll'> & {
+        /** Fixed above the content. */
+        header?: ReactNode;
+        /** Scrolls with the content, at the full width of the screen. */
+        panel?: ReactNode;
+        /** Fixed above `actions`. The keyboard covers them. */
+        notices?: ReactNode;
+        /** Fixed at the bottom, above the safe area and the keyboard. */
+        actions?: ReactNode;
+    };
+
+/** Keeps the rest of a focused field, and its hint, visible below the caret. */
+const CARET_CLEARANCE = 72;
+
+const styles = StyleSheet.create((theme) => ({
+    viewport: { flex: 1 },
+    content: (bottomInset: number) => ({
+        gap: theme.space(3),
+        paddingHorizontal: theme.space(4),
+        paddingTop: theme.space(1),
+        paddingBottom: theme.space(4) + bottomInset,
+    }),
+    noticeViewport: { flexGrow: 0, maxHeight: '38%' },
+    notices: { gap: theme.space(2), paddingHorizontal: theme.space(4), paddingTop: theme.space(2) },
+}));
+
+export function ScrollScreen({
+    header,
+    panel,
+    notices,
+    actions,
+    onScroll,
+    statusBarFill,
+    children,
+}: ScrollScreenProps): ReactElement {
+    const insets = useSafeAreaInsets();
+    const [footerHeight, setFooterHeight] = useState(0);
+
+    return (
+        <Screen statusBarFill={statusBarFill}>
+            {header}
+            <View style={styles.viewport}>
+                <KeyboardAwareScrollView
+                    tabIndex={0}
+                    bottomOffset={footerHeight - insets.bottom + CARET_CLEARANCE}
+                    bounces={!panel}
+                    keyboardShouldPersistTaps="handled"
+                    onScroll={onScroll}
+                >
+                    {panel}
+                    <View style={styles.content(actions ? 0 : insets.bottom)}>{children}</View>
+                </KeyboardAwareScrollView>
+            </View>
+            {notices && (
+                <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.noticeViewport}>
+                    <View style={styles.notices}>
+                        <MaxFontScaleContext value={FIXED_MAX_FONT_SCALE}>
+                            {notices}
+                        </MaxFontScaleContext>
+                    </View>
+                </ScrollView>
+            )}
+            {actions && (
+                <KeyboardStickyView offset={{ opened: insets.bottom }}>
+                    <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+                        {actions}
+                    </Footer>
+                </KeyboardStickyView>
+            )}
+        </Screen>
+    );
+}

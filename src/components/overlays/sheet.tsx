@@ -1,0 +1,89 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { PageTitle } from '../layout/page-title';
+
+export type SheetProps = PropsWithChildren<{
+    title: string;
+    message: string;
+    /** Called for a tap on the backdrop, a downward drag, Android Back or the escape gesture. */
+    onDismiss(): void;
+}>;
+
+const FILL_PARENT = { flex: 1 };
+
+const styles = StyleSheet.create((theme) => ({
+    viewport: { flex: 1 },
+    backdrop: { flex: 1, backgroundColor: theme.colors.backdrop },
+    content: (bottomInset: number) => ({
+        gap: theme.space(3),
+        paddingHorizontal: theme.space(5),
+        paddingTop: theme.space(7),
+        paddingBottom: theme.space(3) + bottomInset,
+    }),
+}));
+
+/**
+ * Open for as long as it is mounted. The native modal covers the tab bar, receives Android Back
+ * and keeps a screen reader inside the sheet.
+ */
+export function Sheet({ title, message, onDismiss, children }: SheetProps): ReactElement {
+    const { theme } = useUnistyles();
+    const insets = useSafeAreaInsets();
+
+    // The keyboard of a field behind the sheet would cover the sheet's buttons.
+    useEffect(() => Keyboard.dismiss(), []);
+
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType="fade"
+            aria-label={title}
+            onRequestClose={onDismiss}
+        >
+            <GestureHandlerRootView>
+                <KeyboardAvoidingView behavior="padding" style={FILL_PARENT}>
+                    <View onAccessibilityEscape={onDismiss} style={styles.viewport}>
+                        <Pressable
+                            accessible={false}
+                            tabIndex={-1}
+                            onPress={onDismiss}
+                            style={styles.backdrop}
+                        />
+                        <BottomSheet
+                            // By default the sheet is one accessible element, which hides its controls.
+                            accessible={false}
+                            accessibilityRole={null}
+                            accessibilityLabel={null}
+                            backgroundComponent={null}
+                            handleComponent={null}
+                            topInset={insets.top}
+                            enablePanDownToClose
+                            onClose={onDismiss}
+                            style={{
+                                overflow: 'hidden',
+                                borderTopLeftRadius: theme.radius.card,
+                                borderTopRightRadius: theme.radius.card,
+                                backgroundColor: theme.colors.surface,
+                            }}
+                        >
+                            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                                <View style={styles.content(insets.bottom)}>
+                                    <PageTitle title={title} subtitle={message} />
+                                    {children}
+                                </View>
+                            </BottomSheetScrollView>
+                        </BottomSheet>
+                    </View>
+                </KeyboardAvoidingView>
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+type ResponsiveLayout = {
+    /** A small phone, or slightly enlarged text: secondary decoration is dropped. */
+    isNarrow: boolean;
+    /** Greatly enlarged text: rows become columns. */
+    isStacked: boolean;
+};
+
+export function useResponsiveLayout(): ResponsiveLayout {
+    const { width, fontScale } = useWindowDimensions();
+    const widthInTextUnits = width / fontScale;
+
+    return { isNarrow: widthInTextUnits < 360, isStacked: widthInTextUnits < 300 };
+}
