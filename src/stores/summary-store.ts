@@ -28,6 +28,10 @@ type SummaryState = {
 
 export type SummaryStore = StoreApi<SummaryState>;
 
+export function hasUnsavedEntry({ summary, isOpen }: SummaryState): boolean {
+    return isOpen && summary?.status !== 'tooShort';
+}
+
 export function createSummaryStore({ keyValueStore }: Services, logStore: LogStore): SummaryStore {
     const draft = readDraft(keyValueStore);
     const isDraftUnsaved =

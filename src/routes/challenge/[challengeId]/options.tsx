@@ -1,0 +1,1 @@
+export { AudioOptionsScreen as default } from '@/screens/audio-options';

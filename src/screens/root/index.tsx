@@ -1,0 +1,51 @@
+import { Stack, router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useUnistyles } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import { useAppStores } from '@/hooks/use-app-stores';
+import { hasUnsavedEntry } from '@/stores/summary-store';
+import { applyAppearance } from '@/theme/unistyles';
+
+const EXERCISE_SCREEN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
+
+export function RootLayout(): ReactElement {
+    const { theme } = useUnistyles();
+    const { preferencesStore, summaryStore } = useAppStores();
+    const appearance = useStore(preferencesStore, (state) => state.preferences.appearance);
+    const backgroundColor = theme.colors.background;
+
+    useLayoutEffect(() => applyAppearance(appearance), [appearance]);
+
+    useEffect(() => {
+        void setBackgroundColorAsync(backgroundColor);
+    }, [backgroundColor]);
+
+    // A launch that finds an unsaved draft opens its Summary.
+    useEffect(() => {
+        if (hasUnsavedEntry(summaryStore.getState())) {
+            router.navigate('/summary');
+        }
+    }, [summaryStore]);
+
+    return (
+        <GestureHandlerRootView>
+            <KeyboardProvider>
+                <StatusBar style={theme.content} />
+                <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+                    <Stack.Screen name="(tabs)" />
+                    <Stack.Screen
+                        name="challenge/[challengeId]/options"
+                        options={{ presentation: 'fullScreenModal' }}
+                    />
+                    <Stack.Screen name="session" options={EXERCISE_SCREEN_OPTIONS} />
+                    <Stack.Screen name="summary" options={EXERCISE_SCREEN_OPTIONS} />
+                </Stack>
+            </KeyboardProvider>
+        </GestureHandlerRootView>
+    );
+}

@@ -1,0 +1,80 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ClockDial } from '@/components/dial/clock-dial';
+import { SoundBanner } from '@/components/feedback/sound-banner';
+import { Footer } from '@/components/layout/footer';
+import { getDialFace } from '@/domain/challenges/scope';
+import type { Challenge } from '@/domain/challenges/types';
+import { isAnswerRevealed } from '@/domain/session/queries';
+import type { Session } from '@/domain/session/types';
+import { useAppStores } from '@/hooks/use-app-stores';
+import { useSoundNotice } from '@/hooks/use-sound-notice';
+
+import type { PromptLayout } from './prompt-layout';
+import { PromptPanel } from './prompt-panel';
+import { SessionProgress } from './session-progress';
+import { useSessionQuery } from './use-session-query';
+
+type ExerciseViewProps = PropsWithChildren<{
+    session: Session;
+    challenge: Challenge;
+    title: string;
+    layout: PromptLayout;
+}>;
+
+const styles = StyleSheet.create((theme) => ({
+    screen: { flex: 1, backgroundColor: theme.colors.background },
+    banner: { paddingHorizontal: theme.space(4), paddingTop: theme.space(2) },
+    dial: { flex: 1, paddingHorizontal: theme.space(4), paddingTop: theme.space(2) },
+}));
+
+/** The running or paused session. It never scrolls: the dial takes the height that is left. */
+export function ExerciseView({
+    session,
+    challenge,
+    title,
+    layout,
+    children,
+}: ExerciseViewProps): ReactElement {
+    const { settings, phaseStartMs, deadlineMs } = session;
+    const { pauseSession } = useAppStores().sessionStore.getState();
+    const soundNotice = useSoundNotice(settings.volume);
+    const isRevealed = useSessionQuery(session, isAnswerRevealed);
+    const face = useMemo(() => getDialFace(challenge, settings), [challenge, settings]);
+
+    const prompt = session.state === 'running' ? session.currentPrompt : null;
+    const caption = prompt?.caption ?? challenge.promptCaptions?.[settings.mode];
+    const isIntervalRunning = prompt !== null && session.promptProgress !== null;
+
+    // Both touch areas repeat the Pause button, so they are not accessibility elements.
+    const pauseAreaProps = { accessible: false, tabIndex: -1, onPress: pauseSession } as const;
+
+    return (
+        <View style={styles.screen}>
+            <Pressable {...pauseAreaProps}>
+                <PromptPanel title={title} question={prompt} caption={caption} layout={layout} />
+            </Pressable>
+            {soundNotice.cause && (
+                <View style={styles.banner}>
+                    <SoundBanner {...soundNotice} />
+                </View>
+            )}
+            <Pressable {...pauseAreaProps} style={styles.dial}>
+                <ClockDial
+                    testID="session-dial"
+                    face={face}
+                    targets={isRevealed ? prompt?.targets : undefined}
+                    interval={
+                        isIntervalRunning ? { startMs: phaseStartMs, endMs: deadlineMs } : undefined
+                    }
+                />
+            </Pressable>
+            <Footer>
+                <SessionProgress session={session} />
+                {children}
+            </Footer>
+        </View>
+    );
+}
