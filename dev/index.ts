@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/register-app';
+
+import { simulateLargeText } from './large-text';
+import { createPreviewServices } from './preview-services';
+import { readScenarios } from './scenarios';
+
+const scenarios = readScenarios();
+if (scenarios.has('large-text')) {
+    simulateLargeText();
+}
+registerApp(createPreviewServices(scenarios));

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en-GB">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <title>Stepdial</title>
+        <link rel="icon" href="data:," />
+        <style>
+            html {
+                height: 100%;
+                background: #404040;
+            }
+            /* The transform makes the body the containing block of fixed elements, such as sheets. */
+            body {
+                height: 100%;
+                max-width: 430px;
+                margin: 0 auto;
+                overflow: hidden;
+                transform: translateZ(0);
+            }
+            #root {
+                display: flex;
+                height: 100%;
+            }
+            /* A native multi-line field grows with its text. */
+            textarea {
+                field-sizing: content;
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+    </body>
+</html>
