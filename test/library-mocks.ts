@@ -6,3 +6,15 @@ jest.mock('react-native-reanimated', () => jest.requireActual('react-native-rean
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// The mock that FlashList ships does not load. These sizes give a viewport of eight rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
