@@ -1,0 +1,93 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { LogEntry } from '@/domain/activity/log-entry';
+import type { ChallengeSettings } from '@/domain/settings';
+import { createStoredSettings } from '@test/builders';
+
+export type PreviewOptions = {
+    scenario?: string;
+    entries?: LogEntry[];
+    /** Stored records by key. */
+    records?: Record<string, unknown>;
+};
+
+const NOW = '2027-03-26T09:41:00';
+
+/** Writes `records` where the web build of MMKV keeps them, on the tab's first load only. */
+export async function seedStorage(page: Page, records: Record<string, unknown>) {
+    await page.addInitScript((values) => {
+        if (!sessionStorage.getItem('isSeeded')) {
+            sessionStorage.setItem('isSeeded', 'true');
+            for (const [key, value] of Object.entries(values)) {
+                localStorage.setItem(`stepdial\\${key}`, JSON.stringify(value));
+            }
+        }
+    }, records);
+}
+
+/** Opens `path` on Friday 26 March 2027, with a clock that `skipSeconds` can move forward. */
+export async function openPreview(page: Page, path: string, options: PreviewOptions = {}) {
+    const { scenario, entries = [], records } = options;
+    const entryRecords = Object.fromEntries(entries.map((entry) => [`entry:${entry.id}`, entry]));
+
+    await seedStorage(page, { ...entryRecords, ...records });
+    await page.addInitScript(() => {
+        const getNativeRandom = Math.random;
+        globalThis.queuedRandomValues = [];
+        Math.random = () => {
+            const queue = globalThis.queuedRandomValues;
+            const isForPrompt = queue.length > 0 && new Error().stack.includes('createPrompt');
+            return isForPrompt ? queue.shift() : getNativeRandom();
+        };
+    });
+    await page.clock.install({ time: NOW });
+    await page.goto(scenario ? `${path}?scenario=${scenario}` : path);
+    await expect(page.getByRole('heading').first()).toBeVisible();
+}
+
+/** Selects the next prompts: `values` replace the results of `Math.random` in `createPrompt`. */
+export async function queueRandomValues(page: Page, values: number[]) {
+    await page.evaluate((queue) => (globalThis.queuedRandomValues = queue), values);
+}
+
+export function createSettingsRecord(challengeId: string, changes: Partial<ChallengeSettings>) {
+    return { [`settings:${challengeId}`]: createStoredSettings(challengeId, changes) };
+}
+
+/** Skips one second at a time, because a longer jump is a missed deadline. */
+export async function skipSeconds(page: Page, secondCount: number) {
+    for (let index = 0; index < secondCount; index += 1) {
+        await page.clock.fastForward(1000);
+    }
+}
+
+/** An open sheet is last in the page, so its button wins over one with the same `name`. */
+export async function pressButton(page: Page, name: string | RegExp) {
+    await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function openTab(page: Page, name: string) {
+    await page.getByRole('tab', { name }).click();
+}
+
+export async function startSession(page: Page) {
+    await pressButton(page, 'Start');
+    await skipSeconds(page, 3);
+    await expect(page.getByTestId('prompt-text')).toBeVisible();
+}
+
+export async function stopSession(page: Page) {
+    await pressButton(page, 'Stop');
+    await pressButton(page, 'Stop session');
+    await expect(page.getByTestId('summary-steps')).toBeVisible();
+}
+
+export async function swipeFirstEntry(page: Page) {
+    const entry = page.getByTestId('log-entry').first();
+    await entry.hover({ position: { x: 250, y: 40 } });
+    const { x, y } = await entry.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + 80, y + 40, { steps: 10 });
+    await page.mouse.up();
+    await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
+}
