@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Armchair from 'lucide-react-native/icons/armchair';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -16,9 +17,20 @@ import { AboutCard } from './about-card';
 import { ClockCard } from './clock-card';
 import { DeleteAllSection } from './delete-all-section';
 import { SafetyCard } from './safety-card';
+import { ARTICLES, type ArticleId } from '../article/content';
 
-function openArticle(articleId: string): void {
+function openArticle(articleId: ArticleId): void {
     router.navigate(`/article/${articleId}`);
+}
+
+function ArticleRow({ articleId, icon }: { articleId: ArticleId; icon: LucideIcon }): ReactElement {
+    return (
+        <LinkRow
+            icon={icon}
+            label={ARTICLES[articleId].title}
+            onPress={() => openArticle(articleId)}
+        />
+    );
 }
 
 export function HelpScreen(): ReactElement {
@@ -28,29 +40,13 @@ export function HelpScreen(): ReactElement {
             <ClockCard onPress={() => openArticle('clock')} />
             <SafetyCard onPress={() => openArticle('safety')} />
             <RowGroup>
-                <LinkRow
-                    icon={Trees}
-                    label="A big circle outdoors"
-                    onPress={() => openArticle('outdoors')}
-                />
-                <LinkRow
-                    icon={Armchair}
-                    label="Seated reaching"
-                    onPress={() => openArticle('seated')}
-                />
-                <LinkRow
-                    icon={Accessibility}
-                    label="Using a wheelchair"
-                    onPress={() => openArticle('wheelchair')}
-                />
+                <ArticleRow articleId="outdoors" icon={Trees} />
+                <ArticleRow articleId="seated" icon={Armchair} />
+                <ArticleRow articleId="wheelchair" icon={Accessibility} />
             </RowGroup>
             <RowGroup>
-                <LinkRow
-                    icon={FlaskConical}
-                    label="Why step training"
-                    onPress={() => openArticle('evidence')}
-                />
-                <LinkRow icon={Lock} label="Your data" onPress={() => openArticle('data')} />
+                <ArticleRow articleId="evidence" icon={FlaskConical} />
+                <ArticleRow articleId="data" icon={Lock} />
                 <LinkRow
                     icon={Settings}
                     label="Settings"
