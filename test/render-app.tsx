@@ -54,6 +54,15 @@ export function pressButton(name: string | RegExp) {
     fireEvent.press(screen.getByRole('button', { name }));
 }
 
+/** Both presses arrive before the next render. */
+export function pressButtonTwice(name: string) {
+    const button = screen.getByRole('button', { name });
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+}
+
 export function selectRadio(name: string | RegExp) {
     fireEvent.press(screen.getByRole('radio', { name }));
 }

@@ -14,8 +14,6 @@ import {
 } from '../render-app';
 import { startSession, stopSession, typeAndBlur } from '../session-actions';
 
-afterEach(() => jest.restoreAllMocks());
-
 it('1. shows the empty state and zero totals on first launch', () => {
     renderApp();
 

@@ -10,8 +10,9 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
     const { theme } = useUnistyles();
     const { sessionStore } = useAppStores();
 
-    // The session runs outside React, and would keep counting without its screen.
-    useEffect(() => sessionStore.getState().pauseSession(), [sessionStore]);
+    // The session runs outside React, and would keep counting without its screen. Stopping it
+    // offers its Summary after a retry or a relaunch.
+    useEffect(() => sessionStore.getState().stopSession(), [sessionStore]);
 
     return (
         <>
