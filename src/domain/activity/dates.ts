@@ -30,6 +30,16 @@ export function listWeekDates(date: string): string[] {
     return range(7).map((dayIndex) => addDays(firstDate, dayIndex));
 }
 
+/** Such as `1 Feb`. */
+export function formatDayAndMonth(date: string): string {
+    return dayjs(date).format('D MMM');
+}
+
+/** Such as `1 Feb 2027`. */
+export function formatShortDate(date: string): string {
+    return dayjs(date).format('D MMM YYYY');
+}
+
 export function formatLongDate(date: string): string {
     return dayjs(date).format('dddd D MMMM YYYY');
 }
