@@ -8,6 +8,7 @@ import { ValueRow } from '@/components/layout/value-row';
 import type { LogEntry } from '@/domain/activity/log-entry';
 import { formatDuration, formatInteger, formatInterval, pluralizeNoun } from '@/domain/format';
 import { ANSWER_REVEAL_NAMES, CLOCK_AREA_NAMES, MODE_NAMES } from '@/domain/labels';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
@@ -40,8 +41,15 @@ export function EntryFigures({ entry }: { entry: LogEntry }): ReactElement {
                 <ValueRow label="Level" value={String(entry.level)} />
                 <ValueRow label="Interval" value={formatInterval(entry.intervalSec, 'seconds')} />
                 <ValueRow label="Mode" value={MODE_NAMES[entry.mode]} />
-                <ValueRow label="Clock area" value={CLOCK_AREA_NAMES[entry.clockArea]} />
-                <ValueRow label="Answer shown" value={ANSWER_REVEAL_NAMES[entry.answerReveal]} />
+                {entry.clockArea !== DEFAULT_SETTINGS.clockArea && (
+                    <ValueRow label="Clock area" value={CLOCK_AREA_NAMES[entry.clockArea]} />
+                )}
+                {entry.answerReveal !== DEFAULT_SETTINGS.answerReveal && (
+                    <ValueRow
+                        label="Answer shown"
+                        value={ANSWER_REVEAL_NAMES[entry.answerReveal]}
+                    />
+                )}
             </RowGroup>
         </>
     );

@@ -18,9 +18,11 @@ const MAX_WIDTH = 430;
 const MIN_FONT_SIZE = 56;
 const SIDE_MARGIN = 16;
 /** Digits are 0.73 em tall, so a line needs less height than its font size. */
-const SINGLE_LINE_HEIGHT_EM = 0.85;
+const DIGIT_LINE_HEIGHT_EM = 0.85;
+/** A pair has a comma, which descends below the digits. */
+const PAIR_LINE_HEIGHT_EM = 1.2;
 const MAX_FONT_SIZE = 176;
-const DOUBLE_LINE_HEIGHT_EM = 2.2;
+const DOUBLE_LINE_HEIGHT_EM = 2.3;
 
 /** Breaks a pair after its comma, and a sum before its last term. */
 export function splitPromptText(text: string, lineCount: 1 | 2): string[] {
@@ -46,12 +48,14 @@ export function getPromptLayout(
     const signWidth = questions.some(({ variant }) => variant === 'stay') ? STAY_SIGN_WIDTH : 0;
     const width = Math.min(screenSize.width, MAX_WIDTH) - 2 * SIDE_MARGIN - signWidth;
 
+    const hasPair = questions.some(({ text }) => text.includes(','));
     const singleLineSize = Math.min(
         width / getWidestLineEm(questions, 1),
-        height / SINGLE_LINE_HEIGHT_EM,
+        height / (hasPair ? PAIR_LINE_HEIGHT_EM : DIGIT_LINE_HEIGHT_EM),
         MAX_FONT_SIZE,
     );
-    const hasColourPair = questions.some(({ colours }) => colours?.length === 2);
+    // Each colour of a pair has its own half of the panel, and so its own line.
+    const hasColourPair = hasPair && questions.some(({ colours }) => colours);
     if (singleLineSize >= MIN_FONT_SIZE && !hasColourPair) {
         return { height, fontSize: Math.floor(singleLineSize), lineCount: 1 };
     }

@@ -54,6 +54,7 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
     }),
+    paused: { fontSize: 76, lineHeight: 92 },
     staySign: { width: STAY_SIGN_WIDTH, alignItems: 'center' },
     caption: { height: theme.space(7) },
 }));
@@ -102,7 +103,7 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
                         lowerColor={theme.contentColors[lowerFill.content]}
                     />
                 ) : (
-                    <Text role="heading" variant="display">
+                    <Text role="heading" variant="display" style={styles.paused}>
                         Paused
                     </Text>
                 )}
