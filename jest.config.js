@@ -27,6 +27,7 @@ function createPlatformProject(platform) {
                 '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
         },
         setupFiles: ['<rootDir>/test/seeded-random.ts', '<rootDir>/test/library-mocks.ts'],
+        setupFilesAfterEnv: ['<rootDir>/test/fail-on-console.ts'],
     };
 }
 

@@ -1,36 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { LogEntry } from '@/domain/activity/log-entry';
 import type { ChallengeSettings } from '@/domain/settings';
 import { createStoredSettings } from '@test/builders';
 
-export type PreviewOptions = {
-    scenario?: string;
-    entries?: LogEntry[];
-    /** Stored records by key. */
-    records?: Record<string, unknown>;
-};
+import { seedStorage, type StoredData } from './seed-storage';
 
-const NOW = '2027-03-26T09:41:00';
+export type PreviewOptions = StoredData & { scenario?: string; now?: string };
 
-/** Writes `records` where the web build of MMKV keeps them, on the tab's first load only. */
-export async function seedStorage(page: Page, records: Record<string, unknown>) {
-    await page.addInitScript((values) => {
-        if (!sessionStorage.getItem('isSeeded')) {
-            sessionStorage.setItem('isSeeded', 'true');
-            for (const [key, value] of Object.entries(values)) {
-                localStorage.setItem(`stepdial\\${key}`, JSON.stringify(value));
-            }
-        }
-    }, records);
-}
-
-/** Opens `path` on Friday 26 March 2027, with a clock that `skipSeconds` can move forward. */
+/** Opens `path` with a clock that `skipSeconds` can move forward. */
 export async function openPreview(page: Page, path: string, options: PreviewOptions = {}) {
-    const { scenario, entries = [], records } = options;
-    const entryRecords = Object.fromEntries(entries.map((entry) => [`entry:${entry.id}`, entry]));
+    const { scenario, now = '2027-03-26T09:41:00' } = options;
 
-    await seedStorage(page, { ...entryRecords, ...records });
+    await seedStorage(page, options);
     await page.addInitScript(() => {
         const getNativeRandom = Math.random;
         globalThis.queuedRandomValues = [];
@@ -40,7 +21,7 @@ export async function openPreview(page: Page, path: string, options: PreviewOpti
             return isForPrompt ? queue.shift() : getNativeRandom();
         };
     });
-    await page.clock.install({ time: NOW });
+    await page.clock.install({ time: now });
     await page.goto(scenario ? `${path}?scenario=${scenario}` : path);
     await expect(page.getByRole('heading').first()).toBeVisible();
 }
