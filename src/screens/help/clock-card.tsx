@@ -13,10 +13,10 @@ const SUMMARY =
     'You are in the centre. 12 is in front, 3 to your right, 6 behind and 9 to your left.';
 
 const styles = StyleSheet.create((theme) => ({
-    content: (isStacked: boolean) => ({
+    content: (isNarrow: boolean) => ({
         flex: 1,
-        flexDirection: isStacked ? 'column' : 'row',
-        alignItems: isStacked ? 'stretch' : 'center',
+        flexDirection: isNarrow ? 'column' : 'row',
+        alignItems: 'center',
         gap: theme.space(4),
         padding: theme.space(1),
     }),
@@ -24,12 +24,12 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export function ClockCard({ onPress }: { onPress(): void }): ReactElement {
-    const { isNarrow, isStacked } = useResponsiveLayout();
+    const { isNarrow } = useResponsiveLayout();
 
     return (
         <TouchableCard aria-label={`${TITLE}. ${SUMMARY}`} onPress={onPress}>
-            <View style={styles.content(isStacked)}>
-                <ClockThumbnail size={isNarrow && !isStacked ? 96 : 132} />
+            <View style={styles.content(isNarrow)}>
+                <ClockThumbnail size={isNarrow ? 152 : 132} />
                 <View style={styles.texts}>
                     <Text variant="cardTitle">{TITLE}</Text>
                     <Text variant="caption" color="textMuted">
