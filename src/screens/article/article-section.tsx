@@ -32,7 +32,7 @@ export function ArticleSection({ section }: { section: Section }): ReactElement 
         return (
             <>
                 <SectionHeading title={section.heading} />
-                <Text color="textMuted">Open any challenge to choose these.</Text>
+                <Text color="textMuted">Set these in any challenge.</Text>
                 <RowGroup>
                     {section.settings.map((setting) => (
                         <SettingRow key={setting.label} {...setting} />

@@ -31,7 +31,7 @@ export const dataArticle: Article = {
             items: [
                 {
                     title: 'Stepdial sends nothing',
-                    text: 'To share your log, tap Send log on the Activity tab. You choose who gets it.',
+                    text: 'To share your activity, tap “Send log” in Activity or “Send report” in Progress. You choose who gets it.',
                 },
                 {
                     title: 'Your phone’s backup',
@@ -43,10 +43,10 @@ export const dataArticle: Article = {
             type: 'facts',
             heading: 'How to delete it',
             items: [
-                { title: 'One session', text: 'Open it on the Activity tab, then tap Delete.' },
+                { title: 'One session', text: 'Open it on the Activity tab, then tap “Delete”.' },
                 {
                     title: 'Every session',
-                    text: 'Tap Delete all activity at the end of the Help tab. Your settings stay, and so do emails you have sent and backups already made.',
+                    text: 'Tap “Delete all activity” at the end of the Help tab. Your settings stay, and so do emails you have sent and backups already made.',
                 },
             ],
         },

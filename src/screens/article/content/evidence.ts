@@ -3,8 +3,7 @@ import { EvidenceScene } from '../illustrations/evidence-scene';
 
 export const evidenceArticle: Article = {
     title: 'Why step training',
-    introduction:
-        'Catching your balance often takes a quick step. Step training practises that, in every direction.',
+    introduction: 'Step training means practising quick, accurate steps in every direction.',
     illustration: {
         Scene: EvidenceScene,
         description:

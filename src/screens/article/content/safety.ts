@@ -33,7 +33,10 @@ export const safetyArticle: Article = {
                     title: 'Have a support nearby',
                     text: 'Choose one that cannot move, such as a kitchen worktop or a fixed rail.',
                 },
-                { title: 'Wear firm shoes', text: 'Avoid socks and loose slippers.' },
+                {
+                    title: 'Wear firm shoes',
+                    text: 'Do not step in loose slippers, or in just your socks.',
+                },
                 {
                     title: 'Put the brakes on',
                     text: 'Do this every time you reach from a wheelchair.',

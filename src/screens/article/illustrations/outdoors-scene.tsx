@@ -22,7 +22,7 @@ const RUNNING_POSE: Pose = {
     shoulder: [23, -133],
     hip: [7, -90],
     nearArm: { elbow: [-5, -125], hand: [-13, -100] },
-    farArm: { elbow: [43, -113], hand: [65, -128] },
+    farArm: { elbow: [43, -113], hand: [62, -125] },
     nearLeg: { knee: [45, -70], ankle: [42, -28], footDegrees: 8 },
     farLeg: { knee: [-10, -51], ankle: [-44, -29], footDegrees: 62 },
 };
@@ -68,7 +68,7 @@ export function OutdoorsScene(): ReactElement {
                 <Cone key={position} position={position} />
             ))}
             <Speaker />
-            <PromptBubble x={118} y={-132} target={TARGET} />
+            <PromptBubble x={120} y={-134} target={TARGET} />
             <Shadow cx={10} cy={0} rx={30} ry={6} />
             <G transform="translate(10 4) scale(0.8)">
                 <Stroke d={SPEED_LINES_PATH} color="white" width={4} />

@@ -1,5 +1,10 @@
 export type Coordinates = [x: number, y: number];
 
+/** Clockwise from the positive x-axis. */
+export function getDirectionDegrees(start: Coordinates, end: Coordinates): number {
+    return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
+}
+
 export function getCirclePath([x, y]: Coordinates, radius: number): string {
     const arc = `a${radius} ${radius} 0 0 0`;
     return `M${x - radius} ${y}${arc} ${radius * 2} 0${arc} ${-radius * 2} 0Z`;

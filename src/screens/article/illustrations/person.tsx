@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { G } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { getCapsulePath, getCirclePath, type Coordinates } from './paths';
+import { getCapsulePath, getDirectionDegrees, type Coordinates } from './paths';
 import { Shape, Stroke } from './primitives';
-import type { PaletteColor } from './use-palette';
+import { usePalette, type PaletteColor } from './use-palette';
 
 type ArmPose = { elbow: Coordinates; hand: Coordinates };
 type LegPose = { knee: Coordinates; ankle: Coordinates; footDegrees: number };
@@ -20,6 +20,8 @@ export type Pose = {
 };
 
 const SHOE_PATH = 'M-6 -1H4C7 3 11 4 15 5Q19 6 19 10H-7Z';
+/** Drawn from the wrist, pointing right, with the thumb up. */
+const HAND_PATH = 'M-3 -2.8L2 -7Q4.5 -7.5 4 -5L3 -3H9Q12 -1 10 2Q4 5.5 -3 2.8Z';
 const FACE_PATH =
     'M-12 -2C-12 -11 -6 -15 1 -15C8 -15 12 -10 12 -4L15 2.5L12 4C12 11 9 14 3 14C-6 14 -12 8 -12 -2Z';
 const EYE_PATH = 'M7 -3V-2';
@@ -36,12 +38,19 @@ const HAIR_PATHS = {
 type ArmProps = ArmPose & { shoulder: Coordinates; shirtColor: PaletteColor };
 
 function Arm({ shoulder, elbow, hand, shirtColor }: ArmProps): ReactElement {
+    const forearmPath = getCapsulePath(elbow, hand, 4.5, 2.8);
+    const palette = usePalette();
+
     return (
         <G>
-            <Shape
-                d={getCapsulePath(elbow, hand, 4.5, 2.8) + getCirclePath(hand, 4.5)}
-                fill="white"
-            />
+            <Shape d={forearmPath} fill="white" />
+            <G
+                transform={`translate(${hand.join(' ')}) rotate(${getDirectionDegrees(elbow, hand)})`}
+            >
+                <Shape d={HAND_PATH} fill="white" />
+            </G>
+            {/* Covers the outline of the hand at the wrist. */}
+            <Path d={forearmPath} fill={palette.white} />
             <Shape d={getCapsulePath(shoulder, elbow, 7, 5.5)} fill={shirtColor} />
         </G>
     );
@@ -70,7 +79,7 @@ function Shirt({
     shoulder,
     color,
 }: Pick<Pose, 'hip' | 'shoulder'> & { color: PaletteColor }): ReactElement {
-    const leanDegrees = (Math.atan2(shoulder[0] - hip[0], hip[1] - shoulder[1]) * 180) / Math.PI;
+    const leanDegrees = getDirectionDegrees(hip, shoulder) + 90;
 
     return (
         <G transform={`translate(${hip.join(' ')}) rotate(${leanDegrees})`}>

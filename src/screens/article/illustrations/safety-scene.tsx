@@ -18,7 +18,7 @@ const SUPPORTED_POSE: Pose = {
     head: [1, -168],
     shoulder: [-2, -139],
     hip: [-3, -93],
-    nearArm: { elbow: [15, -114], hand: [46, -100] },
+    nearArm: { elbow: [14, -112], hand: [44, -101] },
     farArm: { elbow: [-10, -112], hand: [-8, -88] },
     nearLeg: { knee: [-4, -49], ankle: [-12, -6], footDegrees: 0 },
     farLeg: { knee: [7, -52], ankle: [9, -12], footDegrees: 0 },

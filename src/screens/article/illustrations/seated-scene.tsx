@@ -14,7 +14,7 @@ const REACHING_POSE: Pose = {
     shoulder: [1, -100],
     hip: [-12, -56],
     nearArm: { elbow: [30, -92], hand: [62, -89] },
-    farArm: { elbow: [9, -76], hand: [31, -66] },
+    farArm: { elbow: [9, -76], hand: [27, -68] },
     nearLeg: { knee: [31, -49], ankle: [33, -3], footDegrees: 0 },
     farLeg: { knee: [33, -53], ankle: [41, -10], footDegrees: 0 },
 };

@@ -17,7 +17,7 @@ const PUSHING_POSE: Pose = {
     head: [11, -138],
     shoulder: [2, -110],
     hip: [-10, -66],
-    nearArm: { elbow: [-15, -86], hand: [-1, -56] },
+    nearArm: { elbow: [-15, -86], hand: [-3, -60] },
     farArm: { elbow: [-6, -86], hand: [0, -62] },
     nearLeg: { knee: [32, -62], ankle: [41, -23], footDegrees: 0 },
     farLeg: { knee: [35, -65], ankle: [47, -26], footDegrees: 0 },
