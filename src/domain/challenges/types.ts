@@ -32,7 +32,7 @@ export type PromptScope = {
 
 export type PromptContext = PromptScope & { previousPrompt: Prompt | null };
 
-export type WorkedExample = { targets: number[]; sentence: string };
+type WorkedExample = { targets: number[]; sentence: string };
 
 /** A small dial on a grid from -36 to 36. */
 export type ChallengeGlyph = {

@@ -17,7 +17,7 @@ export function isInProgress(session: Session | null): boolean {
     return session !== null && session.state !== 'finished' && session.state !== 'discarded';
 }
 
-export function getActiveMs(session: Session, nowMs: number): number {
+function getActiveMs(session: Session, nowMs: number): number {
     const phaseMs = session.state === 'running' ? nowMs - session.phaseStartMs : 0;
     return session.activeMs + phaseMs;
 }
