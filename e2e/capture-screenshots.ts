@@ -13,7 +13,7 @@ const DEVICES = [
     { name: '320x568-large-text', ...SMALL_PHONE, scenario: 'large-text' },
 ];
 
-const MAX_PAGE_COUNT = 5;
+const MAX_PAGE_COUNT = 8;
 
 /** Scrolls the frontmost scroll view by most of its height. Returns false at its end. */
 function scrollToNextPage(page: Page) {

@@ -5,12 +5,8 @@ import { createEntry } from '@test/builders';
 import { pressButton } from '../actions';
 import type { ScreenStates } from './screen-state';
 
-const SHEET_ANIMATION_MS = 1000;
-
 async function typeConfirmation(page: Page) {
     await pressButton(page, 'Delete all activity');
-    // Focusing a field that is still sliding in makes the browser scroll the sheet's container.
-    await page.waitForTimeout(SHEET_ANIMATION_MS);
     await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
 }
 

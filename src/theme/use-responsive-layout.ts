@@ -5,11 +5,17 @@ type ResponsiveLayout = {
     isNarrow: boolean;
     /** Greatly enlarged text: rows become columns. */
     isStacked: boolean;
+    /** A short phone: content that must fit on one screen is more compact. */
+    isShort: boolean;
 };
 
 export function useResponsiveLayout(): ResponsiveLayout {
-    const { width, fontScale } = useWindowDimensions();
+    const { width, height, fontScale } = useWindowDimensions();
     const widthInTextUnits = width / fontScale;
 
-    return { isNarrow: widthInTextUnits < 360, isStacked: widthInTextUnits < 300 };
+    return {
+        isNarrow: widthInTextUnits < 360,
+        isStacked: widthInTextUnits < 300,
+        isShort: height < 680,
+    };
 }

@@ -16,6 +16,8 @@ type BannerProps = {
     advice?: string;
     icon?: LucideIcon;
     action?: { label: string; onPress(): void };
+    /** Omits the icon, for a narrow column. */
+    isCompact?: boolean;
 };
 
 export const SAVE_FAILED_MESSAGE = 'Could not save — free some space and try again';
@@ -38,13 +40,14 @@ export function Banner({
     advice,
     icon = TriangleAlert,
     action,
+    isCompact = false,
 }: BannerProps): ReactElement {
     const { isStacked } = useResponsiveLayout();
     useAnnouncement(advice === undefined ? message : `${message}. ${advice}`);
 
     return (
         <View role="alert" style={styles.banner}>
-            {!isStacked && <Icon icon={icon} color="onAccent" />}
+            {!isStacked && !isCompact && <Icon icon={icon} color="onAccent" />}
             <View style={styles.content}>
                 <View>
                     <Text variant="captionStrong" color="onAccent">

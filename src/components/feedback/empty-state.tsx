@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { QUARTER_POSITIONS } from '@/domain/clock';
+import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import { Button } from '../buttons/button';
 import { ClockDial } from '../dial/clock-dial';
@@ -16,7 +17,11 @@ type EmptyStateProps = {
 };
 
 const styles = StyleSheet.create((theme) => ({
-    block: { gap: theme.space(4), padding: theme.space(5) },
+    block: {
+        gap: theme.space(4),
+        paddingHorizontal: theme.space(5),
+        paddingVertical: theme.space(2),
+    },
 }));
 
 export function EmptyState({
@@ -25,9 +30,11 @@ export function EmptyState({
     actionLabel,
     onAction,
 }: EmptyStateProps): ReactElement {
+    const { isShort } = useResponsiveLayout();
+
     return (
         <View style={styles.block}>
-            <ClockDial size={152} face={{ positions: QUARTER_POSITIONS }} />
+            {!isShort && <ClockDial size={152} face={{ positions: QUARTER_POSITIONS }} />}
             <Text role="heading" variant="heading" align="center">
                 {title}
             </Text>

@@ -5,7 +5,7 @@ import type { SoundOffCause } from '@/domain/speech/sound-status';
 
 import { Banner } from './banner';
 
-type SoundBannerProps = { cause: SoundOffCause | null; onPlayAnyway(): void };
+type SoundBannerProps = { cause: SoundOffCause | null; onPlayAnyway(): void; isCompact?: boolean };
 
 const ADVICE: Record<SoundOffCause, string | undefined> = {
     challengeVolume: 'Turn up the volume in this challenge’s Options.',
@@ -14,7 +14,11 @@ const ADVICE: Record<SoundOffCause, string | undefined> = {
     silentMode: undefined,
 };
 
-export function SoundBanner({ cause, onPlayAnyway }: SoundBannerProps): ReactElement | null {
+export function SoundBanner({
+    cause,
+    onPlayAnyway,
+    isCompact,
+}: SoundBannerProps): ReactElement | null {
     if (cause === null) {
         return null;
     }
@@ -23,6 +27,7 @@ export function SoundBanner({ cause, onPlayAnyway }: SoundBannerProps): ReactEle
     return (
         <Banner
             icon={VolumeX}
+            isCompact={isCompact}
             message="Sound is off — prompts are shown on screen only"
             advice={ADVICE[cause]}
             action={cause === 'silentMode' ? playAnywayAction : undefined}

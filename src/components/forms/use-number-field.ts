@@ -7,7 +7,7 @@ export type NumberField = {
     typedText: string | null;
     /** How the last change was corrected. */
     correction: Correction | null;
-    setTypedText(text: string): void;
+    changeText(text: string): void;
     /** Applies `typedText`. Returns false when it had to be corrected. */
     commitText(): boolean;
     setValue(value: number): void;
@@ -21,6 +21,11 @@ export function useNumberField(
 ): NumberField {
     const [typedText, setTypedText] = useState<string | null>(null);
     const [correction, setCorrection] = useState<Correction | null>(null);
+
+    function changeText(text: string): void {
+        setTypedText(text);
+        setCorrection(null);
+    }
 
     function applyText(text: string): boolean {
         const parsed = parseTypedNumber(text, range, value);
@@ -40,7 +45,7 @@ export function useNumberField(
     return {
         typedText,
         correction,
-        setTypedText,
+        changeText,
         commitText: () => typedText === null || applyText(typedText),
         setValue: (newValue) => applyText(String(newValue)),
         addToValue,

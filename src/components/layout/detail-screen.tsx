@@ -1,16 +1,15 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { NavigationBar } from './navigation-bar';
 import { PageTitle } from './page-title';
-import { ScrollScreen } from './scroll-screen';
+import { ScrollScreen, type ScrollScreenProps } from './scroll-screen';
 
-type DetailScreenProps = PropsWithChildren<{
+type DetailScreenProps = Pick<ScrollScreenProps, 'children' | 'notices' | 'actions'> & {
     title: string;
     subtitle: string;
-    /** Fixed at the bottom, above the safe area. */
-    footer?: ReactNode;
+    headerAction?: ReactNode;
     onBack(): void;
-}>;
+};
 
 /** The scroll offset at which the first line of the large title has left the viewport. */
 const TITLE_HEIGHT = 44;
@@ -19,17 +18,24 @@ const TITLE_HEIGHT = 44;
 export function DetailScreen({
     title,
     subtitle,
-    footer,
+    headerAction,
     onBack,
     children,
+    ...scrollScreenProps
 }: DetailScreenProps): ReactElement {
     const [isTitleHidden, setIsTitleHidden] = useState(false);
 
     return (
         <ScrollScreen
-            header={<NavigationBar onBack={onBack} title={isTitleHidden ? title : undefined} />}
-            actions={footer}
+            header={
+                <NavigationBar
+                    onBack={onBack}
+                    title={isTitleHidden ? title : undefined}
+                    action={headerAction}
+                />
+            }
             onScroll={(event) => setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
+            {...scrollScreenProps}
         >
             <PageTitle title={title} subtitle={subtitle} />
             {children}

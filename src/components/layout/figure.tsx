@@ -4,11 +4,30 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '../primitives/text';
 
-type FigureProps = { value: string; label: string; isOnAccent?: boolean; testID?: string };
+type FigureProps = {
+    value: string;
+    label: string;
+    isOnAccent?: boolean;
+    /** A smaller number beside its label. */
+    isInline?: boolean;
+    testID?: string;
+};
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: theme.space(2) },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignSelf: 'stretch',
+        rowGap: theme.space(2),
+        columnGap: theme.space(4),
+    },
     figure: { flexGrow: 1 },
+    inlineFigure: {
+        flexDirection: 'row',
+        alignItems: 'baseline',
+        justifyContent: 'center',
+        gap: theme.space(1),
+    },
 }));
 
 export function FigureRow({ children }: PropsWithChildren): ReactElement {
@@ -16,12 +35,23 @@ export function FigureRow({ children }: PropsWithChildren): ReactElement {
 }
 
 /** A large number over its label. */
-export function Figure({ value, label, isOnAccent = false, testID }: FigureProps): ReactElement {
+export function Figure({
+    value,
+    label,
+    isOnAccent = false,
+    isInline = false,
+    testID,
+}: FigureProps): ReactElement {
     return (
-        <View accessible role="group" aria-label={`${value} ${label}`} style={styles.figure}>
+        <View
+            accessible
+            role="group"
+            aria-label={`${value} ${label}`}
+            style={isInline ? styles.inlineFigure : styles.figure}
+        >
             <Text
                 testID={testID}
-                variant="title"
+                variant={isInline ? 'heading' : 'title'}
                 color={isOnAccent ? 'onAccent' : 'text'}
                 align="center"
                 isTabular

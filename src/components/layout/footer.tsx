@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,9 +17,10 @@ const styles = StyleSheet.create((theme) => ({
 
 export function Footer(viewProps: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
     const insets = useSafeAreaInsets();
+    const maxFontScale = Math.min(use(MaxFontScaleContext), FIXED_MAX_FONT_SCALE);
 
     return (
-        <MaxFontScaleContext value={FIXED_MAX_FONT_SCALE}>
+        <MaxFontScaleContext value={maxFontScale}>
             <View style={styles.footer(insets.bottom)} {...viewProps} />
         </MaxFontScaleContext>
     );

@@ -6,9 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Footer } from './footer';
 import { Screen, type ScreenProps } from './screen';
+import { ScrollIntoViewContext, useScrollController } from './scroll-into-view';
 import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '../primitives/text';
 
-type ScrollScreenProps = ScreenProps &
+export type ScrollScreenProps = ScreenProps &
     Pick<ScrollViewProps, 'onScroll'> & {
         /** Fixed above the content. */
         header?: ReactNode;
@@ -18,6 +19,8 @@ type ScrollScreenProps = ScreenProps &
         notices?: ReactNode;
         /** Fixed at the bottom, above the safe area and the keyboard. */
         actions?: ReactNode;
+        /** The tab bar already covers the bottom safe area. */
+        hasTabBar?: boolean;
     };
 
 /** Keeps the rest of a focused field, and its hint, visible below the caret. */
@@ -40,26 +43,35 @@ export function ScrollScreen({
     panel,
     notices,
     actions,
+    hasTabBar = false,
     onScroll,
     statusBarFill,
     children,
 }: ScrollScreenProps): ReactElement {
     const insets = useSafeAreaInsets();
     const [footerHeight, setFooterHeight] = useState(0);
+    const { viewportRef, scrollViewRef, contentRef, scrollIntoView } = useScrollController();
 
     return (
         <Screen statusBarFill={statusBarFill}>
             {header}
-            <View style={styles.viewport}>
+            <View ref={viewportRef} style={styles.viewport}>
                 <KeyboardAwareScrollView
+                    ref={scrollViewRef}
                     tabIndex={0}
                     bottomOffset={footerHeight - insets.bottom + CARET_CLEARANCE}
                     bounces={!panel}
                     keyboardShouldPersistTaps="handled"
                     onScroll={onScroll}
                 >
-                    {panel}
-                    <View style={styles.content(actions ? 0 : insets.bottom)}>{children}</View>
+                    <View ref={contentRef}>
+                        {panel}
+                        <View style={styles.content(actions || hasTabBar ? 0 : insets.bottom)}>
+                            <ScrollIntoViewContext value={scrollIntoView}>
+                                {children}
+                            </ScrollIntoViewContext>
+                        </View>
+                    </View>
                 </KeyboardAwareScrollView>
             </View>
             {notices && (

@@ -1,8 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import BottomSheet, {
+    BottomSheetScrollView,
+    type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -19,6 +22,7 @@ const FILL_PARENT = { flex: 1 };
 
 const styles = StyleSheet.create((theme) => ({
     viewport: { flex: 1 },
+    title: { paddingBottom: theme.space(2) },
     backdrop: { flex: 1, backgroundColor: theme.colors.backdrop },
     content: (bottomInset: number) => ({
         gap: theme.space(3),
@@ -35,9 +39,18 @@ const styles = StyleSheet.create((theme) => ({
 export function Sheet({ title, message, onDismiss, children }: SheetProps): ReactElement {
     const { theme } = useUnistyles();
     const insets = useSafeAreaInsets();
+    const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
 
     // The keyboard of a field behind the sheet would cover the sheet's buttons.
     useEffect(() => Keyboard.dismiss(), []);
+
+    // A sheet's own field and its buttons come last, and must stay in the space above the keyboard.
+    useEffect(() => {
+        const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+            scrollViewRef.current?.scrollToEnd(),
+        );
+        return () => subscription.remove();
+    }, []);
 
     return (
         <Modal
@@ -74,9 +87,14 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps): Reac
                                 backgroundColor: theme.colors.surface,
                             }}
                         >
-                            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                            <BottomSheetScrollView
+                                ref={scrollViewRef}
+                                keyboardShouldPersistTaps="handled"
+                            >
                                 <View style={styles.content(insets.bottom)}>
-                                    <PageTitle title={title} subtitle={message} />
+                                    <View style={styles.title}>
+                                        <PageTitle title={title} subtitle={message} />
+                                    </View>
                                     {children}
                                 </View>
                             </BottomSheetScrollView>

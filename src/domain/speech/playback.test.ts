@@ -1,5 +1,5 @@
-import { getChallenge } from '../challenges/catalog';
 import { createSpeechSequence, getFastestSpokenIntervalSec } from './playback';
+import { getChallenge } from '../challenges/catalog';
 
 jest.mock('./clip-durations.json', () => ({
     'en/num_3': 1050,

@@ -6,6 +6,7 @@ import { Card } from '@/components/layout/card';
 import { Divider } from '@/components/layout/divider';
 import { Text } from '@/components/primitives/text';
 import { describePeriod, listQuantities, type PeriodTotals } from '@/domain/activity/totals';
+import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 type PeriodRowProps = { period: PeriodTotals; isLarge: boolean };
 
@@ -44,12 +45,14 @@ function PeriodRow({ period, isLarge }: PeriodRowProps): ReactElement {
 }
 
 export function TotalsCard({ periods }: { periods: PeriodTotals[] }): ReactElement {
+    const { isStacked } = useResponsiveLayout();
+
     return (
         <Card>
             {periods.map((period, index) => (
                 <Fragment key={period.label}>
                     {index > 0 && <Divider />}
-                    <PeriodRow period={period} isLarge={index === 0} />
+                    <PeriodRow period={period} isLarge={index === 0 && !isStacked} />
                 </Fragment>
             ))}
         </Card>

@@ -15,7 +15,7 @@ export function ChallengesScreen(): ReactElement {
     const latestEntry = entries.at(0);
 
     return (
-        <ScrollScreen>
+        <ScrollScreen hasTabBar>
             <TitleBar title="Challenges" />
             <WeekStrip entries={entries} />
             {latestEntry ? (

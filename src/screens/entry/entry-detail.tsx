@@ -8,9 +8,7 @@ import { Button } from '@/components/buttons/button';
 import { ButtonRow } from '@/components/buttons/button-row';
 import { Banner, SAVE_FAILED_MESSAGE } from '@/components/feedback/banner';
 import { NoteCard } from '@/components/forms/note-card';
-import { NavigationBar } from '@/components/layout/navigation-bar';
-import { PageTitle } from '@/components/layout/page-title';
-import { ScrollScreen } from '@/components/layout/scroll-screen';
+import { DetailScreen } from '@/components/layout/detail-screen';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import { DeleteEntrySheet } from '@/components/overlays/delete-entry-sheet';
 import { formatStartTime } from '@/domain/activity/dates';
@@ -54,8 +52,10 @@ export function EntryDetail({ entry }: { entry: LogEntry }): ReactElement {
     }
 
     return (
-        <ScrollScreen
-            header={<NavigationBar onBack={router.back} />}
+        <DetailScreen
+            title={getChallenge(entry.challengeId).name}
+            subtitle={formatStartTime(entry)}
+            onBack={router.back}
             notices={hasSaveFailed && <Banner message={SAVE_FAILED_MESSAGE} />}
             actions={
                 <ButtonRow>
@@ -70,10 +70,6 @@ export function EntryDetail({ entry }: { entry: LogEntry }): ReactElement {
                 </ButtonRow>
             }
         >
-            <PageTitle
-                title={getChallenge(entry.challengeId).name}
-                subtitle={formatStartTime(entry)}
-            />
             <EntryFigures entry={entry} />
             <NoteCard note={note} onChange={setNote} />
             {openSheet === 'delete' && (
@@ -93,6 +89,6 @@ export function EntryDetail({ entry }: { entry: LogEntry }): ReactElement {
                     onDismiss={() => setOpenSheet(null)}
                 />
             )}
-        </ScrollScreen>
+        </DetailScreen>
     );
 }

@@ -35,7 +35,7 @@ function ArticleRow({ articleId, icon }: { articleId: ArticleId; icon: LucideIco
 
 export function HelpScreen(): ReactElement {
     return (
-        <ScrollScreen>
+        <ScrollScreen hasTabBar>
             <TitleBar title="Help" />
             <ClockCard onPress={() => openArticle('clock')} />
             <SafetyCard onPress={() => openArticle('safety')} />

@@ -8,6 +8,7 @@ import { getChallenge } from '@/domain/challenges/catalog';
 import { getPromptScope } from '@/domain/challenges/scope';
 import type { Session } from '@/domain/session/types';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import { CountdownView } from './countdown-view';
 import { ExerciseView } from './exercise-view';
@@ -19,6 +20,7 @@ import { usePromptAnnouncement } from './use-prompt-announcement';
 export function ActiveSession({ session }: { session: Session }): ReactElement {
     const { pauseSession, resumeSession, stopSession } = useAppStores().sessionStore.getState();
     const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+    const { isShort } = useResponsiveLayout();
     const challenge = getChallenge(session.challengeId);
     const { level, clockArea } = session.settings;
     const title = `${challenge.name} · Level ${level}`;
@@ -55,7 +57,7 @@ export function ActiveSession({ session }: { session: Session }): ReactElement {
 
     return (
         <>
-            <MaxFontScaleContext value={FIXED_MAX_FONT_SCALE}>
+            <MaxFontScaleContext value={isShort ? 1 : FIXED_MAX_FONT_SCALE}>
                 {session.state === 'countdown' ? (
                     <CountdownView session={session} title={title}>
                         {controls}

@@ -12,6 +12,7 @@ import { Text } from '@/components/primitives/text';
 import { getSecondsToDeadline, getUpcomingPrompt } from '@/domain/session/queries';
 import type { Session } from '@/domain/session/types';
 import type { Mode } from '@/domain/settings';
+import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import { SessionTitle } from './session-title';
 import { useSessionQuery } from './use-session-query';
@@ -43,6 +44,7 @@ const styles = StyleSheet.create((theme) => ({
 /** Has no accent panel and no dial, so that 3, 2 and 1 are never taken for prompts. */
 export function CountdownView({ session, title, children }: CountdownViewProps): ReactElement {
     const { colors } = useUnistyles().theme;
+    const { isNarrow } = useResponsiveLayout();
     const remainingSec = useSessionQuery(session, getSecondsToDeadline);
     const heading = session.countdownType === 'rest' ? 'Rest' : 'Get ready';
     const { countdownCaption } = getUpcomingPrompt(session);
@@ -94,7 +96,7 @@ export function CountdownView({ session, title, children }: CountdownViewProps):
                             {countdownCaption}
                         </Text>
                     )}
-                    <Text variant="heading" align="center">
+                    <Text variant={isNarrow ? 'cardTitle' : 'heading'} align="center">
                         {START_POSITIONS[session.settings.mode]}
                     </Text>
                 </View>

@@ -11,6 +11,7 @@ import { isAnswerRevealed } from '@/domain/session/queries';
 import type { Session } from '@/domain/session/types';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useSoundNotice } from '@/hooks/use-sound-notice';
+import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import type { PromptLayout } from './prompt-layout';
 import { PromptPanel } from './prompt-panel';
@@ -26,8 +27,16 @@ type ExerciseViewProps = PropsWithChildren<{
 
 const styles = StyleSheet.create((theme) => ({
     screen: { flex: 1, backgroundColor: theme.colors.background },
-    banner: { paddingHorizontal: theme.space(4), paddingTop: theme.space(2) },
-    dial: { flex: 1, paddingHorizontal: theme.space(4), paddingTop: theme.space(2) },
+    // On a short phone, a banner above the dial would leave the dial no height.
+    body: (isShort: boolean) => ({
+        flex: 1,
+        flexDirection: isShort ? 'row' : 'column',
+        gap: theme.space(2),
+        paddingHorizontal: theme.space(4),
+        paddingTop: theme.space(2),
+    }),
+    sideBanner: { width: theme.space(38), justifyContent: 'center' },
+    dial: { flex: 1 },
 }));
 
 /** The running or paused session. It never scrolls: the dial takes the height that is left. */
@@ -40,6 +49,7 @@ export function ExerciseView({
 }: ExerciseViewProps): ReactElement {
     const { settings, phaseStartMs, deadlineMs } = session;
     const { pauseSession } = useAppStores().sessionStore.getState();
+    const { isShort } = useResponsiveLayout();
     const soundNotice = useSoundNotice(settings.volume);
     const isRevealed = useSessionQuery(session, isAnswerRevealed);
     const face = useMemo(() => getDialFace(challenge, settings), [challenge, settings]);
@@ -56,21 +66,25 @@ export function ExerciseView({
             <Pressable {...pauseAreaProps}>
                 <PromptPanel title={title} question={prompt} caption={caption} layout={layout} />
             </Pressable>
-            {soundNotice.cause && (
-                <View style={styles.banner}>
-                    <SoundBanner {...soundNotice} />
-                </View>
-            )}
-            <Pressable {...pauseAreaProps} style={styles.dial}>
-                <ClockDial
-                    testID="session-dial"
-                    face={face}
-                    targets={isRevealed ? prompt?.targets : undefined}
-                    interval={
-                        isIntervalRunning ? { startMs: phaseStartMs, endMs: deadlineMs } : undefined
-                    }
-                />
-            </Pressable>
+            <View style={styles.body(isShort)}>
+                {soundNotice.cause && (
+                    <View style={isShort && styles.sideBanner}>
+                        <SoundBanner isCompact={isShort} {...soundNotice} />
+                    </View>
+                )}
+                <Pressable {...pauseAreaProps} style={styles.dial}>
+                    <ClockDial
+                        testID="session-dial"
+                        face={face}
+                        targets={isRevealed ? prompt?.targets : undefined}
+                        interval={
+                            isIntervalRunning
+                                ? { startMs: phaseStartMs, endMs: deadlineMs }
+                                : undefined
+                        }
+                    />
+                </Pressable>
+            </View>
             <Footer>
                 <SessionProgress session={session} />
                 {children}

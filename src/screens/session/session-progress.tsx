@@ -6,6 +6,7 @@ import { Figure } from '@/components/layout/figure';
 import { formatDuration, formatInteger, pluralizeNoun } from '@/domain/format';
 import { getElapsedSec } from '@/domain/session/queries';
 import type { Session } from '@/domain/session/types';
+import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import { useSessionQuery } from './use-session-query';
 
@@ -29,6 +30,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export function SessionProgress({ session }: { session: Session }): ReactElement {
+    const { isShort } = useResponsiveLayout();
     const elapsedSec = useSessionQuery(session, getElapsedSec);
     const durationSec = session.settings.durationMin * 60;
 
@@ -37,6 +39,7 @@ export function SessionProgress({ session }: { session: Session }): ReactElement
             <View style={styles.figures}>
                 <View style={styles.column}>
                     <Figure
+                        isInline={isShort}
                         testID="elapsed-time"
                         value={formatDuration(elapsedSec)}
                         label={`of ${formatDuration(durationSec)}`}
@@ -44,6 +47,7 @@ export function SessionProgress({ session }: { session: Session }): ReactElement
                 </View>
                 <View style={styles.column}>
                     <Figure
+                        isInline={isShort}
                         testID="prompt-count"
                         value={formatInteger(session.promptCount)}
                         label={pluralizeNoun('prompt', session.promptCount)}

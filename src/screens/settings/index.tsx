@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactElement {
             title="Settings"
             subtitle="These apply to every challenge."
             onBack={router.back}
-            footer={hasWriteFailed && failureBanner}
+            actions={hasWriteFailed && failureBanner}
         >
             <SectionHeading title="Appearance" />
             <ChoiceList

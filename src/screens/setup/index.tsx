@@ -1,13 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { useNumberField } from '@/components/forms/use-number-field';
-import { NavigationBar } from '@/components/layout/navigation-bar';
-import { PageTitle } from '@/components/layout/page-title';
-import { ScrollScreen } from '@/components/layout/scroll-screen';
+import { DetailScreen } from '@/components/layout/detail-screen';
 import { findChallenge } from '@/domain/challenges/catalog';
 import type { Challenge } from '@/domain/challenges/types';
 import { DURATION_MIN_RANGE, INTERVAL_SEC_RANGE } from '@/domain/settings';
@@ -21,13 +19,9 @@ import { SetupNotices } from './setup-notices';
 import { StartButton } from './start-button';
 import { WorkedExample } from './worked-example';
 
-/** The scroll offset at which the large title has left the viewport. */
-const TITLE_HEIGHT = 44;
-
 function ChallengeSetup({ challenge }: { challenge: Challenge }): ReactElement {
     const binding = useChallengeSettings(challenge);
     const { settings, updateSettings } = binding;
-    const [isTitleHidden, setIsTitleHidden] = useState(false);
 
     const intervalField = useNumberField(settings.intervalSec, INTERVAL_SEC_RANGE, (intervalSec) =>
         updateSettings({ intervalSec }),
@@ -52,28 +46,23 @@ function ChallengeSetup({ challenge }: { challenge: Challenge }): ReactElement {
     );
 
     return (
-        <ScrollScreen
-            header={
-                <NavigationBar
-                    onBack={router.back}
-                    title={isTitleHidden ? challenge.name : undefined}
-                    action={challenge.hasAudioOptions && optionsButton}
-                />
-            }
+        <DetailScreen
+            title={challenge.name}
+            subtitle={challenge.instructions[settings.mode]}
+            onBack={router.back}
+            headerAction={challenge.hasAudioOptions && optionsButton}
             notices={
                 <SetupNotices challenge={challenge} onChangeInterval={intervalField.setValue} />
             }
             actions={<StartButton challenge={challenge} fields={[intervalField, durationField]} />}
-            onScroll={(event) => setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
         >
-            <PageTitle title={challenge.name} subtitle={challenge.instructions[settings.mode]} />
             <WorkedExample challenge={challenge} settings={settings} />
             <IntervalCard settings={settings} field={intervalField} />
             <LevelCard challenge={challenge} {...binding} />
             <DurationCard settings={settings} field={durationField} />
             <ModeCard {...binding} />
             <MoreSettings {...binding} />
-        </ScrollScreen>
+        </DetailScreen>
     );
 }
 

@@ -59,7 +59,7 @@ export function NumberInput({
                     maxFontSizeMultiplier={1}
                     selectTextOnFocus
                     value={field.typedText ?? valueText}
-                    onChangeText={field.setTypedText}
+                    onChangeText={field.changeText}
                     onBlur={field.commitText}
                     style={styles.input}
                 />
