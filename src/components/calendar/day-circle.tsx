@@ -18,6 +18,16 @@ const styles = StyleSheet.create((theme) => ({
         borderColor: isActive ? theme.colors.accent : theme.colors.border,
         backgroundColor: isActive ? theme.colors.accent : 'transparent',
     }),
+    // The fill alone would make colour the only cue.
+    activeMark: {
+        position: 'absolute',
+        bottom: '10%',
+        alignSelf: 'center',
+        width: theme.space(1),
+        height: theme.space(1),
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.onAccent,
+    },
     today: { borderWidth: 2, borderColor: theme.colors.text },
 }));
 
@@ -41,6 +51,7 @@ export function DayCircle({ date, isActive, isToday }: DayCircleProps): ReactEle
             >
                 {day.date()}
             </Text>
+            {isActive && <View style={styles.activeMark} />}
         </View>
     );
 }

@@ -16,7 +16,7 @@ type BannerProps = {
     advice?: string;
     icon?: LucideIcon;
     action?: { label: string; onPress(): void };
-    /** Omits the icon, for a narrow column. */
+    /** Omits the icon and some padding, for a narrow column. */
     isCompact?: boolean;
 };
 
@@ -32,6 +32,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.banner,
         backgroundColor: theme.colors.warning,
     },
+    compactBanner: { paddingHorizontal: theme.space(3), paddingVertical: theme.space(2) },
     content: { flex: 1, gap: theme.space(2) },
 }));
 
@@ -46,7 +47,7 @@ export function Banner({
     useAnnouncement(advice === undefined ? message : `${message}. ${advice}`);
 
     return (
-        <View role="alert" style={styles.banner}>
+        <View role="alert" style={[styles.banner, isCompact && styles.compactBanner]}>
             {!isStacked && !isCompact && <Icon icon={icon} color="onAccent" />}
             <View style={styles.content}>
                 <View>

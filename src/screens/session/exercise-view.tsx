@@ -35,7 +35,7 @@ const styles = StyleSheet.create((theme) => ({
         paddingHorizontal: theme.space(4),
         paddingTop: theme.space(2),
     }),
-    sideBanner: { width: theme.space(38), justifyContent: 'center' },
+    sideBanner: { width: theme.space(39), justifyContent: 'center' },
     dial: { flex: 1 },
 }));
 
