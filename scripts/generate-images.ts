@@ -16,8 +16,8 @@ type AppImage = {
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const IMAGE_SIZE_PX = 1024;
-const ACCENT_COLOUR = '#a3e635';
-const MARK_COLOUR = '#0a0a0a';
+const ACCENT_COLOR = '#a3e635';
+const MARK_COLOR = '#0a0a0a';
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf');
 
 const RING_RADIUS = 47.5;
@@ -34,7 +34,7 @@ const IMAGES: AppImage[] = [
     {
         fileName: 'icon.png',
         viewBox: '-70 -70 140 140',
-        background: ACCENT_COLOUR,
+        background: ACCENT_COLOR,
         content: MARK,
     },
     {
@@ -68,7 +68,7 @@ async function renderImage(page: Page, image: AppImage): Promise<void> {
             }
             body { margin: 0; background: ${image.background}; }
         </style>
-        <svg viewBox="${image.viewBox}" fill="${MARK_COLOUR}">${image.content}</svg>
+        <svg viewBox="${image.viewBox}" fill="${MARK_COLOR}">${image.content}</svg>
     `);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${image.fileName}`, omitBackground: true });
 }

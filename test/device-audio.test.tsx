@@ -188,7 +188,7 @@ describe('a finished session', () => {
     it('lets a later Preview sound', async () => {
         await runSession(AFTER_FINISH_TONE_MS);
 
-        stores.soundStore.getState().playFinalSequence({ clipIds: ['de/num_7'], rate: 1 }, 60);
+        stores.soundStore.getState().playSequenceAndStop({ clipIds: ['de/num_7'], rate: 1 }, 60);
         await jest.advanceTimersByTimeAsync(1_000);
 
         expect(audioState.playedClips.at(-1)).toEqual({ clipId: 'de/num_7', rate: 1, volume: 0.6 });

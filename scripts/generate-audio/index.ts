@@ -4,10 +4,10 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { type Clip, writeAssetsModule, writeClipFiles, writeDurations } from './output';
-import { normaliseLevel, processSpeech } from './processing';
+import { normalizeLevel, processSpeech } from './processing';
 import { readSamples } from './sox';
 import { createVoices, type OpenJtalkPaths } from './synthesis';
-import { synthesiseTone, TONES } from './tones';
+import { synthesizeTone, TONES } from './tones';
 import { listPhrases } from './vocabulary';
 
 function parseOptions(): OpenJtalkPaths {
@@ -32,7 +32,7 @@ function createSpeechClips(openJtalkPaths: OpenJtalkPaths): Clip[] {
     try {
         return Object.entries(createVoices(openJtalkPaths)).flatMap(([language, voice]) =>
             listPhrases(voice.vocabulary).map(({ key, text }) => {
-                voice.synthesiseSpeech(text, speechPath);
+                voice.synthesizeSpeech(text, speechPath);
 
                 return {
                     id: `${language}/${key}`,
@@ -48,11 +48,11 @@ function createSpeechClips(openJtalkPaths: OpenJtalkPaths): Clip[] {
 function createToneClips(): Clip[] {
     return Object.entries(TONES).map(([key, tone]) => ({
         id: `tones/${key}`,
-        samples: normaliseLevel(synthesiseTone(tone)),
+        samples: normalizeLevel(synthesizeTone(tone)),
     }));
 }
 
-// Nothing is written until every clip exists, so a failed synthesiser leaves the checkout intact.
+// Nothing is written until every clip exists, so a failed synthesizer leaves the checkout intact.
 const clips = [...createSpeechClips(parseOptions()), ...createToneClips()];
 
 writeClipFiles(clips);

@@ -17,11 +17,11 @@ export function processSpeech(samples: Float32Array): Float32Array {
         `reverse fade t ${FADE_SEC} reverse`,
     ]);
 
-    return normaliseLevel(limitPeaks(fadedSamples));
+    return normalizeLevel(limitPeaks(fadedSamples));
 }
 
 /** Scales `samples` to `TARGET_RMS_DB`, or as near to it as `MAX_PEAK_DB` allows. */
-export function normaliseLevel(samples: Float32Array): Float32Array {
+export function normalizeLevel(samples: Float32Array): Float32Array {
     const gainDb = Math.min(TARGET_RMS_DB - getRmsDb(samples), MAX_PEAK_DB - getPeakDb(samples));
 
     return samples.map((sample) => sample * 10 ** (gainDb / 20));

@@ -11,7 +11,7 @@ export function readSamples(inputPath: string): Float32Array {
 }
 
 /** Runs `effects`, which include `synth`, on no input. */
-export function synthesiseSamples(effects: string[]): Float32Array {
+export function synthesizeSamples(effects: string[]): Float32Array {
     return collectSamples(['--null'], effects);
 }
 

@@ -12,11 +12,11 @@ import { SPANISH } from './vocabularies/spanish';
 import type { Vocabulary } from './vocabulary';
 
 /** Writes `text` as speech to a WAV file at `outputPath`. */
-type Synthesiser = (text: string, outputPath: string) => void;
+type Synthesizer = (text: string, outputPath: string) => void;
 
 type Voice = {
     vocabulary: Vocabulary;
-    synthesiseSpeech: Synthesiser;
+    synthesizeSpeech: Synthesizer;
 };
 
 export type OpenJtalkPaths = {
@@ -26,28 +26,28 @@ export type OpenJtalkPaths = {
 
 export function createVoices(openJtalkPaths: OpenJtalkPaths): Record<Language, Voice> {
     return {
-        en: { vocabulary: ENGLISH, synthesiseSpeech: synthesiseEnglish },
-        zh: { vocabulary: MANDARIN, synthesiseSpeech: synthesiseMandarin },
-        ja: { vocabulary: JAPANESE, synthesiseSpeech: createOpenJtalkSynthesiser(openJtalkPaths) },
-        fr: { vocabulary: FRENCH, synthesiseSpeech: createEspeakSynthesiser('fr') },
-        de: { vocabulary: GERMAN, synthesiseSpeech: createEspeakSynthesiser('de') },
-        es: { vocabulary: SPANISH, synthesiseSpeech: createEspeakSynthesiser('es') },
-        nl: { vocabulary: DUTCH, synthesiseSpeech: createEspeakSynthesiser('nl') },
+        en: { vocabulary: ENGLISH, synthesizeSpeech: synthesizeEnglish },
+        zh: { vocabulary: MANDARIN, synthesizeSpeech: synthesizeMandarin },
+        ja: { vocabulary: JAPANESE, synthesizeSpeech: createOpenJtalkSynthesizer(openJtalkPaths) },
+        fr: { vocabulary: FRENCH, synthesizeSpeech: createEspeakSynthesizer('fr') },
+        de: { vocabulary: GERMAN, synthesizeSpeech: createEspeakSynthesizer('de') },
+        es: { vocabulary: SPANISH, synthesizeSpeech: createEspeakSynthesizer('es') },
+        nl: { vocabulary: DUTCH, synthesizeSpeech: createEspeakSynthesizer('nl') },
     };
 }
 
-function synthesiseEnglish(text: string, outputPath: string): void {
+function synthesizeEnglish(text: string, outputPath: string): void {
     execFileSync('flite', ['-voice', 'rms', '-t', text, '-o', outputPath]);
 }
 
-function synthesiseMandarin(text: string, outputPath: string): void {
+function synthesizeMandarin(text: string, outputPath: string): void {
     // The default pitch range flattens the lexical tones.
     const ssml = `<prosody range="x-high">${text}</prosody>`;
     const voiceOptions = ['-v', 'cmn-latn-pinyin+f3', '-s', '140'];
     execFileSync('espeak-ng', [...voiceOptions, '-m', '-w', outputPath, ssml]);
 }
 
-function createEspeakSynthesiser(voiceName: string): Synthesiser {
+function createEspeakSynthesizer(voiceName: string): Synthesizer {
     const voiceOptions = ['-v', voiceName, '-s', '155', '-a', '70'];
 
     return (text, outputPath) => {
@@ -55,7 +55,7 @@ function createEspeakSynthesiser(voiceName: string): Synthesiser {
     };
 }
 
-function createOpenJtalkSynthesiser(paths: OpenJtalkPaths): Synthesiser {
+function createOpenJtalkSynthesizer(paths: OpenJtalkPaths): Synthesizer {
     const voiceOptions = ['-x', paths.dictionaryDirectory, '-m', paths.voicePath, '-g', '-6'];
 
     return (text, outputPath) => {

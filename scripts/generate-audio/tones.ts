@@ -1,4 +1,4 @@
-import { synthesiseSamples } from './sox';
+import { synthesizeSamples } from './sox';
 
 type Note = {
     frequencyHz: number;
@@ -63,16 +63,16 @@ export const TONES: Record<string, Tone> = {
     },
 };
 
-export function synthesiseTone({ harmonics, notes }: Tone): Float32Array {
-    return Float32Array.from(notes.flatMap((note) => [...synthesiseNote(note, harmonics)]));
+export function synthesizeTone({ harmonics, notes }: Tone): Float32Array {
+    return Float32Array.from(notes.flatMap((note) => [...synthesizeNote(note, harmonics)]));
 }
 
-function synthesiseNote({ frequencyHz, durationSec }: Note, harmonics: number[]): Float32Array {
+function synthesizeNote({ frequencyHz, durationSec }: Note, harmonics: number[]): Float32Array {
     const channels = harmonics.map((_, index) => `sine ${frequencyHz * (index + 1)}`);
     const channelVolumes = harmonics.map((amplitude, index) => `${index + 1}v${amplitude}`);
     const decaySec = durationSec - ATTACK_SEC - SUSTAIN_SEC;
 
-    return synthesiseSamples([
+    return synthesizeSamples([
         `channels ${channels.length}`,
         `synth ${durationSec} ${channels.join(' ')}`,
         `remix ${channelVolumes.join(',')}`,

@@ -1,4 +1,4 @@
-/** The synthesiser input for each clip of one language. */
+/** The synthesizer input for each clip of one language. */
 export type Vocabulary = {
     /** 1 to 12. */
     numbers: string[];

@@ -19,10 +19,10 @@ export function readRecord<Value>(
     }
 }
 
-/** Runs `write`, and returns false instead of throwing when it fails, as on a full disk. */
-export function attemptWrite(write: () => void): boolean {
+/** Runs `operation`, and returns false instead of throwing when it fails, as on a full disk. */
+export function tryOperation(operation: () => void): boolean {
     try {
-        write();
+        operation();
         return true;
     } catch {
         return false;
@@ -30,11 +30,11 @@ export function attemptWrite(write: () => void): boolean {
 }
 
 export function writeRecord(store: KeyValueStore, key: string, value: unknown): boolean {
-    return attemptWrite(() => store.setString(key, JSON.stringify(value)));
+    return tryOperation(() => store.setString(key, JSON.stringify(value)));
 }
 
 export function removeRecord(store: KeyValueStore, key: string): boolean {
-    return attemptWrite(() => store.removeKey(key));
+    return tryOperation(() => store.removeKey(key));
 }
 
 /** A failed write is retried at the next launch. */

@@ -17,7 +17,7 @@ describe('data stored in format version 1', () => {
         ['draftEntry', readDraft],
         ['settings:clock-times', (store) => readAllSettings(store)[0]],
         ['preferences', readPreferences],
-    ])('opens %s whole', (key, readValue) => {
+    ])('parses %s unchanged', (key, readValue) => {
         expect(readValue(createStore(version1Records))).toEqual(version1Records[key]);
     });
 });

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExportDocument } from '@/domain/activity/export-document';
 import type { Services } from '@/services/types';
-import { attemptWrite } from '@/storage/records';
+import { tryOperation } from '@/storage/records';
 
 /** `opened` says only that a composer or share sheet appeared, never that anything was sent. */
 type ExportResult = 'opened' | 'failed' | 'ignored';
@@ -70,7 +70,7 @@ export function createExportStore(services: Services): ExportStore {
     // On Android the composer's promise may never settle.
     appLifecycle.addForegroundListener(() => store.setState({ isSending: false }));
     // A killed app leaves its last export in the cache.
-    attemptWrite(() => fileCache.deleteAllFiles());
+    tryOperation(() => fileCache.deleteAllFiles());
 
     return store;
 }

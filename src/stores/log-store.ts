@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { insertEntry, type LogEntry } from '@/domain/activity/log-entry';
 import type { Services } from '@/services/types';
 import { readLog, removeEntry, removeLog, writeEntry, type Log } from '@/storage/log-repository';
-import { attemptWrite } from '@/storage/records';
+import { tryOperation } from '@/storage/records';
 
 /** Each action returns whether storage accepted it. The state always matches storage. */
 type LogState = Log & {
@@ -50,7 +50,7 @@ export function createLogStore({ keyValueStore, fileCache }: Services): LogStore
 
         deleteAllActivity() {
             // Deleting the export files first frees the disk space that removing keys needs.
-            const areFilesDeleted = attemptWrite(() => fileCache.deleteAllFiles());
+            const areFilesDeleted = tryOperation(() => fileCache.deleteAllFiles());
             const isLogRemoved = removeLog(keyValueStore);
             set(readLog(keyValueStore));
             return areFilesDeleted && isLogRemoved;

@@ -31,7 +31,7 @@ export function createSessionCues(
     challenge: Challenge,
     settings: ChallengeSettings,
 ): SessionCues {
-    const { playSequence, preloadSequence, playFinalSequence, stopPlayback } =
+    const { playSequence, preloadSequence, playSequenceAndStop, stopPlayback } =
         soundStore.getState();
     const { language, intervalSec, volume } = settings;
     const arePromptsSpoken = isSpoken(challenge, settings);
@@ -82,7 +82,7 @@ export function createSessionCues(
             stopPlayback();
             playHaptic();
         } else if (session.activeMs === getDurationMs(session)) {
-            playFinalSequence(createToneSequence('tone_finish'), volume);
+            playSequenceAndStop(createToneSequence('tone_finish'), volume);
         } else {
             stopPlayback();
         }

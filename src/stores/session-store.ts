@@ -58,14 +58,14 @@ export function createSessionStore(dependencies: SessionDependencies): SessionSt
             },
             getMonotonicMs(),
         );
-        let previousResult = initialSession;
+        let previousStoppedSession = initialSession;
 
         runner = startSessionRunner(initialSession, createPrompt, (session, nowMs) => {
-            const result = stopSession(session, nowMs);
-            if (isDraftDue(session, result, previousResult)) {
-                saveDraft(result);
+            const stoppedSession = stopSession(session, nowMs);
+            if (isDraftDue(session, stoppedSession, previousStoppedSession)) {
+                saveDraft(stoppedSession);
             }
-            previousResult = result;
+            previousStoppedSession = stoppedSession;
 
             if (session.state === 'finished') {
                 openSummary(session);

@@ -18,7 +18,7 @@ type SoundState = {
     /** Other apps' audio stays lowered until `stopPlayback`. */
     playSequence(sequence: ClipSequence, volume: number): void;
     /** Plays `sequence`, then restores other apps' audio. */
-    playFinalSequence(sequence: ClipSequence, volume: number): void;
+    playSequenceAndStop(sequence: ClipSequence, volume: number): void;
     stopPlayback(): void;
 };
 
@@ -64,7 +64,7 @@ export function createSoundStore(
             }
         },
 
-        playFinalSequence(sequence, volume) {
+        playSequenceAndStop(sequence, volume) {
             clearTimeout(stopTimeout);
             playSequence(sequence, volume);
             stopTimeout = setTimeout(stopPlayback, getPlaybackMs(sequence) + STOP_MARGIN_MS);

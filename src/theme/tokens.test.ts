@@ -27,14 +27,14 @@ const TEXT_PAIRS = [
 describe.each([
     ['dark', darkTheme],
     ['light', lightTheme],
-])('the %s theme', (_name, { colors, challengeFills, contentColors }) => {
+])('the %s theme', (_name, { colors, challengeFills, foregroundColors }) => {
     it.each(TEXT_PAIRS)('gives %s on %s a contrast of at least 7:1', (text, fill) => {
         expect(getContrastRatio(colors[text], colors[fill])).toBeGreaterThanOrEqual(7);
     });
 
     it.each(Object.entries(challengeFills))('gives text on %s at least 4.5:1', (_id, fill) => {
-        expect(getContrastRatio(contentColors[fill.content], fill.color)).toBeGreaterThanOrEqual(
-            4.5,
-        );
+        expect(
+            getContrastRatio(foregroundColors[fill.foregroundStyle], fill.color),
+        ).toBeGreaterThanOrEqual(4.5);
     });
 });

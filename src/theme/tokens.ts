@@ -44,15 +44,15 @@ const lightColors: typeof darkColors = {
 export type ColorToken = keyof typeof darkColors;
 
 /** A fill, and whether the content and the status bar over it are light or dark. */
-export type Fill = { color: string; content: 'light' | 'dark'; outline?: string };
+export type Fill = { color: string; foregroundStyle: 'light' | 'dark'; outline?: string };
 
 const challengeFills: Record<ColourId, Fill> = {
-    red: { color: '#dc2626', content: 'light' },
-    blue: { color: '#2563eb', content: 'light' },
-    green: { color: '#05875f', content: 'light' },
-    yellow: { color: '#fde047', content: 'dark' },
-    pink: { color: '#f78fd0', content: 'dark' },
-    white: { color: WHITE, content: 'dark' },
+    red: { color: '#dc2626', foregroundStyle: 'light' },
+    blue: { color: '#2563eb', foregroundStyle: 'light' },
+    green: { color: '#05875f', foregroundStyle: 'light' },
+    yellow: { color: '#fde047', foregroundStyle: 'dark' },
+    pink: { color: '#f78fd0', foregroundStyle: 'dark' },
+    white: { color: WHITE, foregroundStyle: 'dark' },
 };
 
 // Android ignores fontWeight for a font loaded at run time, so each weight is its own family.
@@ -79,7 +79,7 @@ export type TextVariant = keyof typeof typography;
 const sharedTokens = {
     fonts,
     typography,
-    contentColors: { light: WHITE, dark: BLACK },
+    foregroundColors: { light: WHITE, dark: BLACK },
     radius: { field: 16, banner: 20, card: 32, panel: 40, pill: 999 },
     minTouchSize: 48,
     space: (units: number): number => units * 4,
@@ -89,7 +89,7 @@ export type Theme = typeof sharedTokens & {
     colors: typeof darkColors;
     challengeFills: typeof challengeFills;
     /** Whether the content over `background` is light or dark. */
-    content: Fill['content'];
+    foregroundStyle: Fill['foregroundStyle'];
     keyboardAppearance: 'light' | 'dark';
 };
 
@@ -97,7 +97,7 @@ export const darkTheme: Theme = {
     ...sharedTokens,
     colors: darkColors,
     challengeFills,
-    content: 'light',
+    foregroundStyle: 'light',
     keyboardAppearance: 'dark',
 };
 
@@ -108,6 +108,6 @@ export const lightTheme: Theme = {
         ...challengeFills,
         white: { ...challengeFills.white, outline: lightColors.border },
     },
-    content: 'dark',
+    foregroundStyle: 'dark',
     keyboardAppearance: 'light',
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createEmitter } from './emitter';
+import { createEmitter } from '@/services/emitter';
+
 import { createFakeFileCache, createFakeMailComposer, createFakeShareSheet } from './exports';
 import { createFakeKeyValueStore } from './key-value-store';
 import { createFakeMuteMonitor, createFakePromptPlayer } from './sound';
@@ -14,8 +15,8 @@ function createFakeAppLifecycle() {
     return {
         addInterruptionListener: interruptions.addListener,
         addForegroundListener: foregroundEvents.addListener,
-        emitInterruption: interruptions.emitEvent,
-        emitForeground: foregroundEvents.emitEvent,
+        emitInterruption: interruptions.emit,
+        emitForeground: foregroundEvents.emit,
     };
 }
 

@@ -1,6 +1,5 @@
+import { createEmitter } from '@/services/emitter';
 import type { MuteStatus, PlaybackRequest, PlaybackResult } from '@/services/types';
-
-import { createEmitter } from './emitter';
 
 export function createFakePromptPlayer() {
     const results = createEmitter<PlaybackResult>();
@@ -21,7 +20,7 @@ export function createFakePromptPlayer() {
         play(request: PlaybackRequest) {
             fake.playedRequests.push(request);
             fake.isActive = true;
-            results.emitEvent(fake.nextResult);
+            results.emit(fake.nextResult);
         },
 
         stop() {
@@ -43,7 +42,7 @@ export function createFakeMuteMonitor() {
 
         setStatus(update: Partial<MuteStatus>) {
             status = { ...status, ...update };
-            changes.emitEvent(status);
+            changes.emit(status);
         },
     };
 }

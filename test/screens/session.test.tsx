@@ -103,7 +103,7 @@ describe('pausing', () => {
     it.each([
         ['the countdown', 1],
         ['a prompt', 5],
-    ])('follows an interruption during %s, and outlasts it', (_phase, seconds) => {
+    ])('follows an interruption during %s, and stays paused on return', (_phase, seconds) => {
         const { appLifecycle } = renderSetup();
         pressButton('Start');
         advanceSeconds(seconds);

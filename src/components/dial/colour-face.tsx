@@ -16,7 +16,7 @@ type NamedSegmentProps = {
 };
 
 const INNER_RADIUS = 56;
-const NAME_ORBIT = 106;
+const NAME_DISTANCE = 106;
 const LINE_OFFSET = 14;
 
 export function NamedSegment({
@@ -26,8 +26,8 @@ export function NamedSegment({
     label,
 }: NamedSegmentProps): ReactElement {
     const { theme } = useUnistyles();
-    const color = theme.contentColors[theme.challengeFills[segment.id].content];
-    const { x, y } = getPoint(segment.position, isTarget ? 120 : NAME_ORBIT);
+    const color = theme.foregroundColors[theme.challengeFills[segment.id].foregroundStyle];
+    const { x, y } = getPoint(segment.position, isTarget ? 120 : NAME_DISTANCE);
 
     return (
         <G>
@@ -43,11 +43,11 @@ export function NamedSegment({
                 x={x}
                 y={label === undefined ? y : y + LINE_OFFSET}
                 text={segment.name}
-                fontSize={isTarget ? 27 : 21}
+                fontSize={isTarget ? 28 : 23}
                 color={color}
             />
             {label !== undefined && (
-                <DialText x={x} y={y - LINE_OFFSET} text={label} fontSize={21} color={color} />
+                <DialText x={x} y={y - LINE_OFFSET} text={label} fontSize={23} color={color} />
             )}
         </G>
     );
@@ -71,7 +71,7 @@ export function ColourFace({ segments, positions }: ColourFaceProps): ReactEleme
                     <PositionCircle
                         key={segment.id}
                         position={segment.position}
-                        orbit={NAME_ORBIT}
+                        distance={NAME_DISTANCE}
                         r={5}
                         fill={theme.colors.border}
                     />

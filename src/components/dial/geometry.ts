@@ -1,7 +1,7 @@
 /** The dial is drawn on a 360 grid whose origin is its centre. */
 export const GRID_RADIUS = 180;
 export const DISC_RADIUS = 179;
-export const MARKER_ORBIT = 140;
+export const MARKER_DISTANCE = 140;
 export const HUB_RADIUS = 42;
 
 export type Point = { x: number; y: number };

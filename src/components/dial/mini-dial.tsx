@@ -12,7 +12,7 @@ import { ColourSector, DialText, PositionCircle } from './shapes';
 import { SHOE_PRINTS_PATH } from './shoe-print-path';
 
 const ICON_RADIUS = 36;
-const DOT_ORBIT = 28;
+const DOT_DISTANCE = 28;
 const COLOUR_SECTOR = { span: 3, innerRadius: 16, outerRadius: 35, gap: 3 };
 
 function IconCanvas({ size, children }: PropsWithChildren<{ size: number }>): ReactElement {
@@ -37,7 +37,7 @@ function GlyphFace({ markedPositions, text, strokePath }: ChallengeGlyph): React
                     <PositionCircle
                         key={position}
                         position={position}
-                        orbit={DOT_ORBIT}
+                        distance={DOT_DISTANCE}
                         r={isMarked ? 5.5 : 1.8}
                         fill={isMarked ? colors.accentStroke : colors.border}
                     />

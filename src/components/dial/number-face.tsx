@@ -7,30 +7,38 @@ import { CLOCK_POSITIONS } from '@/domain/clock';
 import {
     DISC_RADIUS,
     HUB_RADIUS,
-    MARKER_ORBIT,
+    MARKER_DISTANCE,
     getDegrees,
     getPoint,
     getSectorPath,
 } from './geometry';
 import { DialText, PositionCircle } from './shapes';
 
-const MARKER_RADIUS = 26;
+const FACE_VARIANTS = {
+    regular: { discColor: 'surface', markerRadius: 26, fontSize: 26 },
+    /** Shows on a card, and stays legible at a small size. */
+    thumbnail: { discColor: 'background', markerRadius: 31, fontSize: 40 },
+} as const;
+
 const TARGET_RADIUS = 37;
-const TARGET_SECTOR = { span: 1, innerRadius: HUB_RADIUS, outerRadius: MARKER_ORBIT, gap: 0 };
+const TARGET_SECTOR = { span: 1, innerRadius: HUB_RADIUS, outerRadius: MARKER_DISTANCE, gap: 0 };
 const ARROW_PATH = 'M0 -57V-92M-11 -80L0 -92L11 -80';
 
-export function NumberFace({ positions }: { positions: number[] }): ReactElement {
+type NumberFaceProps = { positions: number[]; variant?: keyof typeof FACE_VARIANTS };
+
+export function NumberFace({ positions, variant = 'regular' }: NumberFaceProps): ReactElement {
+    const { discColor, markerRadius, fontSize } = FACE_VARIANTS[variant];
     const { colors } = useUnistyles().theme;
     const unusedPositions = CLOCK_POSITIONS.filter((position) => !positions.includes(position));
 
     return (
         <G>
-            <Circle r={DISC_RADIUS} fill={colors.surface} />
+            <Circle r={DISC_RADIUS} fill={colors[discColor]} />
             {unusedPositions.map((position) => (
                 <PositionCircle
                     key={position}
                     position={position}
-                    orbit={MARKER_ORBIT}
+                    distance={MARKER_DISTANCE}
                     r={5}
                     fill={colors.border}
                 />
@@ -39,14 +47,14 @@ export function NumberFace({ positions }: { positions: number[] }): ReactElement
                 <G key={position}>
                     <PositionCircle
                         position={position}
-                        orbit={MARKER_ORBIT}
-                        r={MARKER_RADIUS}
+                        distance={MARKER_DISTANCE}
+                        r={markerRadius}
                         fill={colors.surfaceRaised}
                     />
                     <DialText
-                        {...getPoint(position, MARKER_ORBIT)}
+                        {...getPoint(position, MARKER_DISTANCE)}
                         text={position}
-                        fontSize={26}
+                        fontSize={fontSize}
                         color={colors.text}
                     />
                 </G>
@@ -88,20 +96,20 @@ export function NumberTarget({ position, isFirst, label }: NumberTargetProps): R
                 <DialText
                     {...getPoint(position, 76)}
                     text={label}
-                    fontSize={label.length === 1 ? 32 : 20}
+                    fontSize={label.length === 1 ? 32 : 23}
                     color={isFirst ? colors.accentOutline : colors.text}
                 />
             )}
             <PositionCircle
                 position={position}
-                orbit={MARKER_ORBIT}
+                distance={MARKER_DISTANCE}
                 r={TARGET_RADIUS - 1}
                 fill={fillColor}
                 stroke={isFirst ? colors.accentOutline : colors.text}
                 strokeWidth={2}
             />
             <DialText
-                {...getPoint(position, MARKER_ORBIT)}
+                {...getPoint(position, MARKER_DISTANCE)}
                 text={position}
                 fontSize={40}
                 color={isFirst ? colors.onAccent : colors.background}

@@ -29,15 +29,15 @@ export function DialText({ x, y, text, fontSize, color }: DialTextProps): ReactE
     );
 }
 
-type PositionCircleProps = CircleProps & { position: number; orbit: number };
+type PositionCircleProps = CircleProps & { position: number; distance: number };
 
-/** A circle centred on `position`, at the distance `orbit` from the dial's centre. */
+/** A circle centred on `position`, at `distance` from the dial's centre. */
 export function PositionCircle({
     position,
-    orbit,
+    distance,
     ...circleProps
 }: PositionCircleProps): ReactElement {
-    const { x, y } = getPoint(position, orbit);
+    const { x, y } = getPoint(position, distance);
 
     return <Circle cx={x} cy={y} {...circleProps} />;
 }

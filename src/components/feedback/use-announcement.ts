@@ -2,10 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Speaks each new `message` through the screen reader. `aria-live` does nothing on iOS. */
-export function useAnnouncement(message: string | null): void {
+export function useAnnouncement(message: string): void {
     useEffect(() => {
-        if (message !== null) {
-            AccessibilityInfo.announceForAccessibility(message);
-        }
+        AccessibilityInfo.announceForAccessibility(message);
     }, [message]);
 }

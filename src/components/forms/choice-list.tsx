@@ -48,10 +48,10 @@ export function ChoiceList<Value extends string | number>({
     choices,
     selectedValue,
     onSelect,
-    isBare,
-}: ChoiceListProps<Value> & { isBare?: boolean }): ReactElement {
+    hasCard,
+}: ChoiceListProps<Value> & { hasCard?: boolean }): ReactElement {
     return (
-        <RowGroup role="radiogroup" aria-label={label} isBare={isBare}>
+        <RowGroup role="radiogroup" aria-label={label} hasCard={hasCard}>
             {choices.map((choice) => {
                 const isSelected = choice.value === selectedValue;
                 return (

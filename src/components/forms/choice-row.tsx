@@ -30,7 +30,7 @@ export function ChoiceRow<Value extends string | number>({
             />
             {isOpen && (
                 <Sheet title={label} message={explanation} onDismiss={() => setIsOpen(false)}>
-                    <ChoiceList isBare onSelect={selectValue} {...listProps} />
+                    <ChoiceList hasCard={false} onSelect={selectValue} {...listProps} />
                     <Button variant="secondary" label="Close" onPress={() => setIsOpen(false)} />
                 </Sheet>
             )}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from './divider';
 
 type RowGroupProps = Pick<ViewProps, 'children' | 'role' | 'aria-label'> & {
-    /** Omits the card, for rows that already lie on a surface. */
-    isBare?: boolean;
+    /** False for rows that already lie on a surface. */
+    hasCard?: boolean;
 };
 
 const styles = StyleSheet.create((theme) => ({
@@ -18,9 +18,9 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-export function RowGroup({ children, isBare = false, ...viewProps }: RowGroupProps): ReactElement {
+export function RowGroup({ children, hasCard = true, ...viewProps }: RowGroupProps): ReactElement {
     return (
-        <View style={isBare ? undefined : styles.card} {...viewProps}>
+        <View style={hasCard && styles.card} {...viewProps}>
             {Children.toArray(children).map((row, index) => (
                 <Fragment key={index}>
                     {index > 0 && <Divider />}

@@ -43,11 +43,11 @@ describe('weeks', () => {
     });
 
     it.each([
-        ['starts', '2026-10-04T23:30:00+11:00', '2026-10-05T00:30:00+11:00', '2026-10-05'],
-        ['ends', '2027-04-04T23:30:00+10:00', '2027-04-05T00:30:00+10:00', '2027-04-05'],
+        ['+11:00', '2026-10-04T23:30:00+11:00', '2026-10-05T00:30:00+11:00', '2026-10-05'],
+        ['+10:00', '2027-04-04T23:30:00+10:00', '2027-04-05T00:30:00+10:00', '2027-04-05'],
     ])(
-        'ends a week at local midnight when daylight saving %s',
-        (_change, sunday, monday, today) => {
+        'ends a week at the entries’ own midnight, at offset %s',
+        (_offset, sunday, monday, today) => {
             const entries = [
                 createEntry({ startedAt: monday, steps: 70 }),
                 createEntry({ startedAt: sunday, steps: 40 }),

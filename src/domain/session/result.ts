@@ -13,22 +13,26 @@ function getDraftPeriodIndex(finishedSession: Session): number {
 }
 
 /**
- * `result` is what stopping `session` now would give, and `previousResult` is the same for the
- * previous update. A draft is due when the result first becomes loggable, at each multiple of
- * `DRAFT_PERIOD_MS`, and whenever active time stops advancing.
+ * `stoppedSession` is what stopping `session` now would give, and `previousStoppedSession` is the
+ * same for the previous update. A draft is due when the session first becomes loggable, at each
+ * multiple of `DRAFT_PERIOD_MS`, and whenever active time stops advancing.
  */
-export function isDraftDue(session: Session, result: Session, previousResult: Session): boolean {
+export function isDraftDue(
+    session: Session,
+    stoppedSession: Session,
+    previousStoppedSession: Session,
+): boolean {
     if (session.state === 'countdown') {
-        return result.activeMs !== previousResult.activeMs;
+        return stoppedSession.activeMs !== previousStoppedSession.activeMs;
     }
     return (
         session.state !== 'running' ||
-        isLoggable(result) !== isLoggable(previousResult) ||
-        getDraftPeriodIndex(result) !== getDraftPeriodIndex(previousResult)
+        isLoggable(stoppedSession) !== isLoggable(previousStoppedSession) ||
+        getDraftPeriodIndex(stoppedSession) !== getDraftPeriodIndex(previousStoppedSession)
     );
 }
 
-/** A result that is too short rounds down, so that 9.6 s is not shown as 0:10 and refused. */
+/** A session that is too short rounds down, so that 9.6 s is not shown as 0:10 and refused. */
 export function getDurationSec(finishedSession: Session): number {
     const activeSec = finishedSession.activeMs / 1000;
     return finishedSession.activeMs < MIN_LOGGED_MS ? Math.floor(activeSec) : Math.round(activeSec);

@@ -37,7 +37,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 function AudioOptions({ challenge }: { challenge: Challenge }): ReactElement {
-    const { playFinalSequence, stopPlayback } = useAppStores().soundStore.getState();
+    const { playSequenceAndStop, stopPlayback } = useAppStores().soundStore.getState();
     const { settings, updateSettings } = useChallengeSettings(challenge);
     const [language, setLanguage] = useState(settings.language);
     const [volume, setVolume] = useState(settings.volume);
@@ -47,7 +47,7 @@ function AudioOptions({ challenge }: { challenge: Challenge }): ReactElement {
     useEffect(() => stopPlayback, [stopPlayback]);
 
     function playPreview(): void {
-        playFinalSequence(createPreviewSequence(challenge, { ...settings, language }), volume);
+        playSequenceAndStop(createPreviewSequence(challenge, { ...settings, language }), volume);
     }
 
     // Unlike `back`, `dismissTo` cannot close Setup as well on a double tap.

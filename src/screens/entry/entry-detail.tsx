@@ -25,7 +25,7 @@ export function EntryDetail({ entry }: { entry: LogEntry }): ReactElement {
     const [openSheet, setOpenSheet] = useState<'delete' | 'leave' | null>(null);
     const [isLeaving, setIsLeaving] = useState(false);
 
-    // Navigation waits for the render that lifts the guard.
+    // Navigation waits for the render that disables `usePreventRemove`.
     usePreventRemove(note !== entry.note && !isLeaving, () => setOpenSheet('leave'));
     useEffect(() => {
         if (isLeaving) {

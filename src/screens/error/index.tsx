@@ -16,7 +16,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
 
     return (
         <>
-            <StatusBar style={theme.content} />
+            <StatusBar style={theme.foregroundStyle} />
             <MessageScreen
                 title="Something went wrong"
                 message="Your saved sessions are safe. If this keeps happening, close Stepdial and open it again."

@@ -35,7 +35,7 @@ export function RootLayout(): ReactElement {
     return (
         <GestureHandlerRootView>
             <KeyboardProvider>
-                <StatusBar style={theme.content} />
+                <StatusBar style={theme.foregroundStyle} />
                 <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
                     <Stack.Screen name="(tabs)" />
                     <Stack.Screen

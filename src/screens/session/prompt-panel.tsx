@@ -62,15 +62,15 @@ const styles = StyleSheet.create((theme) => ({
 /** One fill for the whole panel, or one for each line of a pair of colours. */
 function getPanelFills(question: Question | null, theme: Theme): Fill[] {
     if (question === null) {
-        return [{ color: theme.colors.surfaceRaised, content: theme.content }];
+        return [{ color: theme.colors.surfaceRaised, foregroundStyle: theme.foregroundStyle }];
     }
     if (question.variant === 'stay') {
-        return [{ color: theme.colors.danger, content: 'light' }];
+        return [{ color: theme.colors.danger, foregroundStyle: 'light' }];
     }
     if (question.colours) {
         return question.colours.map((colour) => theme.challengeFills[colour.id]);
     }
-    return [{ color: theme.colors.accent, content: 'dark' }];
+    return [{ color: theme.colors.accent, foregroundStyle: 'dark' }];
 }
 
 export function PromptPanel({ title, question, caption, layout }: PromptPanelProps): ReactElement {
@@ -78,11 +78,11 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
     const insets = useSafeAreaInsets();
     const fills = getPanelFills(question, theme);
     const [upperFill, lowerFill = upperFill] = fills;
-    const textColor = upperFill.content === 'light' ? 'onDark' : 'onAccent';
+    const textColor = upperFill.foregroundStyle === 'light' ? 'onDark' : 'onAccent';
 
     return (
         <View style={styles.panel(upperFill.color, insets.top)}>
-            <StatusBar style={upperFill.content} />
+            <StatusBar style={upperFill.foregroundStyle} />
             {fills.length > 1 && <View style={styles.lowerHalf(lowerFill.color, layout.height)} />}
             {lowerFill.outline !== undefined && <View style={styles.outline(lowerFill.outline)} />}
             <SessionTitle title={title} color={textColor} />
@@ -99,8 +99,8 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
                     <PromptText
                         text={question.text}
                         layout={layout}
-                        upperColor={theme.contentColors[upperFill.content]}
-                        lowerColor={theme.contentColors[lowerFill.content]}
+                        upperColor={theme.foregroundColors[upperFill.foregroundStyle]}
+                        lowerColor={theme.foregroundColors[lowerFill.foregroundStyle]}
                     />
                 ) : (
                     <Text role="heading" variant="display" style={styles.paused}>

@@ -15,7 +15,7 @@ export function WorkedExample({ challenge, settings }: WorkedExampleProps): Reac
 
     return (
         <>
-            <ClockDial size={232} face={getDialFace(challenge, settings)} targets={targets} />
+            <ClockDial size={236} face={getDialFace(challenge, settings)} targets={targets} />
             <Text variant="bodyStrong" align="center">
                 {sentence}
             </Text>

@@ -43,7 +43,7 @@ export function SummaryPanel({ entry, status }: Summary): ReactElement {
 
     return (
         <View style={styles.panel(isLoggable)}>
-            <StatusBar style={isLoggable ? 'dark' : theme.content} />
+            <StatusBar style={isLoggable ? 'dark' : theme.foregroundStyle} />
             <View style={styles.badge}>
                 <Icon icon={isLoggable ? Footprints : Timer} size={32} color="onDark" />
             </View>

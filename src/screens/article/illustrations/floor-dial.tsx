@@ -9,7 +9,7 @@ import { Shadow, Stroke } from './primitives';
 import { usePalette } from './use-palette';
 
 const DISC_RADIUS = 166;
-const MARKER_ORBIT = 136;
+const MARKER_DISTANCE = 136;
 /** The vertical scale that turns the dial into a floor seen from the side. */
 const FLOOR_SCALE = 0.42;
 /** In clock positions. It puts 12 ahead of a person who faces right, and hides no quarter. */
@@ -19,7 +19,7 @@ const TARGET_SECTOR = { position: 12, span: 1.3, innerRadius: 8, outerRadius: DI
 const ARROW_PATH = 'M-44 0H-27M-33 -6L-27 0L-33 6';
 
 export function getFloorPoint(position: number): Point {
-    const { x, y } = getPoint(position + VIEW_ROTATION, MARKER_ORBIT);
+    const { x, y } = getPoint(position + VIEW_ROTATION, MARKER_DISTANCE);
     return { x, y: y * FLOOR_SCALE };
 }
 
@@ -73,7 +73,7 @@ export function FloorDial({ numberedPositions, target }: FloorDialProps): ReactE
                     <PositionCircle
                         key={position}
                         position={position}
-                        orbit={MARKER_ORBIT}
+                        distance={MARKER_DISTANCE}
                         r={6}
                         fill={palette.white}
                     />
