@@ -47,7 +47,7 @@ export function DayCircle({ date, isActive, isToday }: DayCircleProps): ReactEle
                 variant="captionStrong"
                 color={isActive ? 'onAccent' : 'textMuted'}
                 align="center"
-                maxFontSizeMultiplier={1.2}
+                maxFontScale={1.2}
             >
                 {day.date()}
             </Text>

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { MAX_FONT_SCALE } from '../primitives/text';
+import { useFontScale } from '../primitives/font-scale';
 
 const styles = StyleSheet.create((theme) => ({
-    input: (isFocused: boolean) => ({
+    input: (isFocused: boolean, fontScale: number) => ({
         minHeight: theme.space(14),
         paddingHorizontal: theme.space(4),
         paddingVertical: theme.space(3),
@@ -15,7 +15,7 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.background,
         color: theme.colors.text,
         fontFamily: theme.fonts.regular,
-        fontSize: theme.typography.body.fontSize,
+        fontSize: theme.typography.body.fontSize * fontScale,
     }),
 }));
 
@@ -24,16 +24,17 @@ export function TextField({
     ...inputProps
 }: Omit<TextInputProps, 'onFocus' | 'onBlur'>): ReactElement {
     const { theme } = useUnistyles();
+    const fontScale = useFontScale();
     const [isFocused, setIsFocused] = useState(false);
 
     return (
         <TextInput
             keyboardAppearance={theme.keyboardAppearance}
             placeholderTextColor={theme.colors.textMuted}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            allowFontScaling={false}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input(isFocused), style]}
+            style={[styles.input(isFocused, fontScale), style]}
             {...inputProps}
         />
     );

@@ -32,7 +32,7 @@ export function Card({ title, caption, value, children }: CardProps): ReactEleme
                         {title}
                     </Text>
                     {caption !== undefined && (
-                        <Text variant="caption" color="textMuted">
+                        <Text variant="caption" color="textMuted" isTabular>
                             {caption}
                         </Text>
                     )}

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '../primitives/text';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '../primitives/font-scale';
 
 const styles = StyleSheet.create((theme) => ({
     footer: (bottomInset: number) => ({

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import { IconButton } from '../buttons/icon-button';
-import { MaxFontScaleContext, Text } from '../primitives/text';
+import { MaxFontScaleContext } from '../primitives/font-scale';
+import { Text } from '../primitives/text';
 
 type NavigationBarProps = { onBack(): void; title?: string; action?: ReactNode };
 

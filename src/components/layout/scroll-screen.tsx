@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Footer } from './footer';
 import { Screen, type ScreenProps } from './screen';
 import { ScrollIntoViewContext, useScrollController } from './scroll-into-view';
-import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '../primitives/text';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '../primitives/font-scale';
 
 export type ScrollScreenProps = ScreenProps &
     Pick<ScrollViewProps, 'onScroll'> & {

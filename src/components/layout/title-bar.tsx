@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MaxFontScaleContext, Text } from '../primitives/text';
+import { MaxFontScaleContext } from '../primitives/font-scale';
+import { Text } from '../primitives/text';
 
 type TitleBarProps = { title: string; action?: ReactNode };
 

@@ -1,25 +1,21 @@
-import { createContext, use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { ColorToken, TextVariant } from '@/theme/tokens';
 
+import { useFontScale } from './font-scale';
+
 type TextAlign = 'left' | 'center' | 'right';
 
-type TextProps = NativeTextProps & {
+type TextProps = Omit<NativeTextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> & {
     variant?: TextVariant;
     color?: ColorToken;
     align?: TextAlign;
     /** Gives every digit the same width, for figures that change. */
     isTabular?: boolean;
+    maxFontScale?: number;
 };
-
-export const MAX_FONT_SCALE = 2;
-/** The limit for text that is fixed on screen, where it takes space from the scrolling content. */
-export const FIXED_MAX_FONT_SCALE = 1.3;
-
-/** Lowers the limit on system text scaling for a subtree that cannot scroll. */
-export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /** Large styles scale less than body text, as they do in both systems' own type ramps. */
 const VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -30,9 +26,11 @@ const VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 const styles = StyleSheet.create((theme) => ({
-    text: (variant: TextVariant, color: ColorToken, textAlign: TextAlign) => ({
+    text: (variant: TextVariant, fontScale: number, color: string, textAlign: TextAlign) => ({
         ...theme.typography[variant],
-        color: theme.colors[color],
+        fontSize: theme.typography[variant].fontSize * fontScale,
+        lineHeight: theme.typography[variant].lineHeight * fontScale,
+        color,
         textAlign,
         flexShrink: 1,
     }),
@@ -44,18 +42,23 @@ export function Text({
     color = 'text',
     align = 'left',
     isTabular = false,
+    maxFontScale,
     style,
     ...textProps
 }: TextProps): ReactElement {
-    const maxFontScale = Math.min(
-        use(MaxFontScaleContext),
-        VARIANT_FONT_SCALES[variant] ?? Infinity,
-    );
+    const fontScale = useFontScale(maxFontScale ?? VARIANT_FONT_SCALES[variant]);
+    // A theme change must render: the themes swap `text` and `background`, so after a native-only
+    // update React would see a later change between those two tokens as no change.
+    const { colors } = useUnistyles().theme;
 
     return (
         <NativeText
-            maxFontSizeMultiplier={maxFontScale}
-            style={[styles.text(variant, color, align), isTabular && styles.tabular, style]}
+            allowFontScaling={false}
+            style={[
+                styles.text(variant, fontScale, colors[color], align),
+                isTabular && styles.tabular,
+                style,
+            ]}
             {...textProps}
         />
     );

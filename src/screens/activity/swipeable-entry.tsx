@@ -8,8 +8,9 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { FIXED_MAX_FONT_SCALE } from '@/components/primitives/font-scale';
 import { Icon } from '@/components/primitives/icon';
-import { FIXED_MAX_FONT_SCALE, Text } from '@/components/primitives/text';
+import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import type { LogEntry } from '@/domain/activity/log-entry';
 
@@ -57,7 +58,7 @@ export function SwipeableEntry({ entry, onDelete }: SwipeableEntryProps): ReactE
                         <Text
                             variant="captionStrong"
                             color="onDark"
-                            maxFontSizeMultiplier={FIXED_MAX_FONT_SCALE}
+                            maxFontScale={FIXED_MAX_FONT_SCALE}
                         >
                             Delete
                         </Text>

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { FIXED_MAX_FONT_SCALE } from '@/components/primitives/font-scale';
 import { Icon } from '@/components/primitives/icon';
-import { FIXED_MAX_FONT_SCALE, Text } from '@/components/primitives/text';
+import { Text } from '@/components/primitives/text';
 import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import type { ListItem, ListType } from './content/types';
@@ -35,11 +36,7 @@ export function ListRow({ item, index, listType }: ListRowProps): ReactElement {
         <View accessible style={styles.row(isStacked)}>
             {listType === 'steps' && (
                 <View style={styles.badge}>
-                    <Text
-                        variant="cardTitle"
-                        color="onAccent"
-                        maxFontSizeMultiplier={FIXED_MAX_FONT_SCALE}
-                    >
+                    <Text variant="cardTitle" color="onAccent" maxFontScale={FIXED_MAX_FONT_SCALE}>
                         {index + 1}
                     </Text>
                 </View>

@@ -64,7 +64,7 @@ function AudioOptions({ challenge }: { challenge: Challenge }): ReactElement {
         <ScrollScreen
             header={
                 <View style={styles.header}>
-                    <Text role="heading" variant="title" maxFontSizeMultiplier={1}>
+                    <Text role="heading" variant="title" maxFontScale={1}>
                         Audio options
                     </Text>
                     <IconButton icon={X} label="Close" onPress={closeOptions} />

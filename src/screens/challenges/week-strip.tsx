@@ -23,12 +23,7 @@ export function WeekStrip({ entries }: { entries: LogEntry[] }): ReactElement {
         <View style={styles.week}>
             {listWeekDates(today).map((date) => (
                 <View key={date} style={styles.day}>
-                    <Text
-                        aria-hidden
-                        variant="caption"
-                        color="textMuted"
-                        maxFontSizeMultiplier={1.15}
-                    >
+                    <Text aria-hidden variant="caption" color="textMuted" maxFontScale={1.15}>
                         {dayjs(date).format('ddd')}
                     </Text>
                     <DayCircle

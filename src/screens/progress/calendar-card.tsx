@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { Card } from '@/components/layout/card';
-import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext, Text } from '@/components/primitives/text';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/primitives/font-scale';
+import { Text } from '@/components/primitives/text';
 import {
     addMonths,
     countActiveDays,

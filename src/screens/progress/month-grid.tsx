@@ -26,7 +26,7 @@ export function MonthGrid({ month, activeDates, today }: MonthGridProps): ReactE
             <View aria-hidden style={styles.week}>
                 {weeks[0].map((date) => (
                     <View key={date} style={styles.cell}>
-                        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+                        <Text variant="caption" color="textMuted" maxFontScale={1.2}>
                             {dayjs(date).format(isNarrow ? 'dd' : 'ddd')}
                         </Text>
                     </View>

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/buttons/button';
 import { Banner } from '@/components/feedback/banner';
 import { NavigationBar } from '@/components/layout/navigation-bar';
-import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/primitives/text';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/primitives/font-scale';
 import type { LogEntry } from '@/domain/activity/log-entry';
 import { createReportDocument } from '@/domain/activity/report';
 import { useSendDocument } from '@/hooks/use-send-document';

@@ -3,7 +3,8 @@ import { View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Divider } from '@/components/layout/divider';
-import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext, Text } from '@/components/primitives/text';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/primitives/font-scale';
+import { Text } from '@/components/primitives/text';
 import { formatDayAndMonth } from '@/domain/activity/dates';
 import type { RangeTotals } from '@/domain/activity/progress';
 import { formatMinutes } from '@/domain/activity/totals';

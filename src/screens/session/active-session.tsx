@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/primitives/text';
+import { FIXED_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/primitives/font-scale';
 import { getChallenge } from '@/domain/challenges/catalog';
 import { getPromptScope } from '@/domain/challenges/scope';
 import type { Session } from '@/domain/session/types';

@@ -92,7 +92,7 @@ export function CountdownView({ session, title, children }: CountdownViewProps):
                 </View>
                 <View>
                     {countdownCaption !== undefined && (
-                        <Text variant="title" align="center" maxFontSizeMultiplier={1}>
+                        <Text variant="title" align="center" maxFontScale={1}>
                             {countdownCaption}
                         </Text>
                     )}

@@ -90,7 +90,7 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
                 {question?.variant === 'stay' && (
                     <View style={styles.staySign}>
                         <Icon icon={Hand} size={72} color={textColor} />
-                        <Text variant="title" color={textColor} maxFontSizeMultiplier={1}>
+                        <Text variant="title" color={textColor} maxFontScale={1}>
                             Stay
                         </Text>
                     </View>
@@ -113,7 +113,7 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
                     variant="cardTitle"
                     color={textColor}
                     align="center"
-                    maxFontSizeMultiplier={1.15}
+                    maxFontScale={1.15}
                     style={styles.caption}
                 >
                     {question && caption}

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
 import { GuardedButton } from '@/components/buttons/guarded-button';
-import { MaxFontScaleContext } from '@/components/primitives/text';
+import { MaxFontScaleContext } from '@/components/primitives/font-scale';
 import type { Session } from '@/domain/session/types';
 import { useAppStores } from '@/hooks/use-app-stores';
 

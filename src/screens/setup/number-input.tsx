@@ -25,7 +25,7 @@ const styles = StyleSheet.create((theme) => ({
         columnGap: theme.space(2),
     },
     input: {
-        width: theme.space(20),
+        width: theme.space(21),
         height: theme.minTouchSize,
         padding: 0,
         borderBottomWidth: 2,
@@ -33,6 +33,7 @@ const styles = StyleSheet.create((theme) => ({
         color: theme.colors.text,
         fontFamily: theme.fonts.extraBold,
         fontSize: theme.typography.title.fontSize,
+        fontVariant: ['tabular-nums'],
         textAlign: 'center',
     },
 }));
@@ -56,14 +57,14 @@ export function NumberInput({
                     inputMode={Number.isInteger(step) ? 'numeric' : 'decimal'}
                     enterKeyHint="done"
                     keyboardAppearance={theme.keyboardAppearance}
-                    maxFontSizeMultiplier={1}
+                    allowFontScaling={false}
                     selectTextOnFocus
                     value={field.typedText ?? valueText}
                     onChangeText={field.changeText}
                     onBlur={field.commitText}
                     style={styles.input}
                 />
-                <Text aria-hidden color="textMuted" maxFontSizeMultiplier={1.7}>
+                <Text aria-hidden color="textMuted" maxFontScale={1.7}>
                     {unit}
                 </Text>
             </View>

@@ -21,7 +21,7 @@ function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationO
             <Text
                 variant={focused ? 'captionStrong' : 'caption'}
                 color={focused ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={1.15}
+                maxFontScale={1.15}
             >
                 {title}
             </Text>
