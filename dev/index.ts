@@ -2,8 +2,8 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/register-app';
 
-import { preventHiddenOverflowScroll } from './clip-overflow';
 import { simulateLargeText } from './large-text';
+import { simulateNativeBehaviour } from './native-behaviour';
 import { createPreviewServices } from './preview-services';
 import { readScenarios } from './scenarios';
 
@@ -11,5 +11,5 @@ const scenarios = readScenarios();
 if (scenarios.has('large-text')) {
     simulateLargeText();
 }
-preventHiddenOverflowScroll();
+simulateNativeBehaviour();
 registerApp(createPreviewServices(scenarios));

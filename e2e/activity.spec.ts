@@ -25,6 +25,14 @@ test.describe('with 10,000 entries', () => {
         expect(await page.getByTestId('log-entry').count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
     });
 
+    test('Activity mounts no further rows while an entry covers it', async ({ page }) => {
+        await page.getByTestId('log-entry').first().click();
+
+        await page.getByTestId('note-input').click();
+
+        expect(await page.getByTestId('log-entry').count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+    });
+
     test('a swiped row is closed when the list reuses it', async ({ page }) => {
         await swipeFirstEntry(page);
 

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppStoresContext } from '@/hooks/use-app-stores';
 import type { Services } from '@/services/types';
@@ -13,18 +13,13 @@ import { FONT_ASSETS } from '@/theme/font-assets';
 import '@/theme/unistyles';
 
 export function registerApp(services: Services): void {
+    // The root layout hides the splash screen, once there is a screen under it.
     void SplashScreen.preventAutoHideAsync();
     const stores = createAppStores(services);
 
     function App(): ReactElement | null {
         const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
         const isReady = areFontsLoaded || fontError !== null;
-
-        useEffect(() => {
-            if (isReady) {
-                SplashScreen.hide();
-            }
-        }, [isReady]);
 
         return isReady ? (
             <AppStoresContext value={stores}>

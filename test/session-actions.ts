@@ -44,6 +44,15 @@ export function typeAndBlur(testID: string, text: string) {
     fireEvent(screen.getByTestId(testID), 'blur');
 }
 
+/** Drags the slider of the frontmost screen. */
+export function dragSlider(value: number) {
+    fireEvent(
+        screen.getAllByTestId('native-slider', { includeHiddenElements: true }).at(-1),
+        'valueChange',
+        value,
+    );
+}
+
 /** Dispatches the navigation action that Android's Back button dispatches. */
 export function pressSystemBack() {
     act(() => router.back());

@@ -22,6 +22,14 @@
                 display: flex;
                 height: 100%;
             }
+            /*
+             * A covered native screen keeps its layout. Under `display: none`, a list measures
+             * every row as 0 high and mounts them all.
+             */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
             /* A native multi-line field grows with its text. */
             textarea {
                 field-sizing: content;

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { advanceSeconds, pressButton, renderApp, selectRadio } from '../render-app';
-import { startSession } from '../session-actions';
+import { dragSlider, startSession } from '../session-actions';
 
 function renderOptions() {
     const services = renderApp({ path: '/challenge/clock-numbers' });
@@ -28,7 +28,7 @@ it.each([
 
 it('previews at the unsaved volume', () => {
     const { promptPlayer } = renderOptions();
-    fireEvent(screen.getByLabelText('Volume'), 'valueChange', 35);
+    dragSlider(35);
 
     pressButton('Preview');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { killAndRelaunch, pressButton, renderApp, selectRadio } from '../render-app';
-import { renderSetup, startSession, typeAndBlur } from '../session-actions';
+import { dragSlider, renderSetup, startSession, typeAndBlur } from '../session-actions';
 
 describe('typed values', () => {
     it.each([
@@ -38,6 +38,24 @@ describe('typed values', () => {
         expect(screen).toHavePathname('/challenge/clock-numbers');
     });
 
+    it('stays open when the value being edited is too fast for speech', () => {
+        renderSetup('clock-times', { level: 3 });
+        fireEvent.changeText(screen.getByTestId('interval-input'), '1');
+
+        pressButton('Start');
+
+        expect(screen.getByText(/^Too fast to speak/)).toBeOnTheScreen();
+    });
+
+    it('stores a value that is still being edited on Back', () => {
+        renderSetup();
+        fireEvent.changeText(screen.getByTestId('interval-input'), '2.5');
+
+        pressButton('Back');
+
+        expect(screen.getByLabelText(/^Clock Numbers.*2.5 s/)).toBeOnTheScreen();
+    });
+
     it('starts on the press after a correction', () => {
         renderSetup();
         fireEvent.changeText(screen.getByTestId('interval-input'), '0.2');
@@ -65,9 +83,40 @@ it.each([
 it('sets the interval from the slider', () => {
     renderSetup();
 
-    fireEvent(screen.getByLabelText('Prompt interval'), 'valueChange', 7.5);
+    dragSlider(7.5);
 
     expect(screen.getByTestId('interval-input')).toHaveDisplayValue('7.5');
+});
+
+it.each([
+    ['increment', '4.5 seconds'],
+    ['decrement', '3.5 seconds'],
+])('lets a screen reader %s the slider to %s', (actionName, expectedText) => {
+    renderSetup();
+    const slider = screen.getByRole('adjustable', { name: 'Prompt interval' });
+
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(slider).toHaveAccessibilityValue({ text: expectedText });
+});
+
+it('shows the safety advice', () => {
+    renderSetup();
+
+    expect(screen.getByText('Clear some space and keep a support nearby')).toBeOnTheScreen();
+});
+
+it.each([
+    ['simple-colours', { level: 2 }, '6 colours'],
+    ['clock-numbers', { level: 2 }, 'All 12 numbers'],
+    ['clock-numbers', { level: 2, clockArea: 'front' }, '7 numbers'],
+    ['clock-numbers', { level: 3 }, 'Two steps in each interval'],
+    ['clock-times', { level: 2 }, 'Any time, with cross-over steps'],
+    ['clock-times', { level: 3 }, 'Add minutes, with cross-over steps'],
+])('captions the level of %s with %j as "%s"', (challengeId, changes, expectedCaption) => {
+    renderSetup(challengeId, changes);
+
+    expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
 });
 
 it('keeps changed settings across a relaunch', () => {

@@ -8,9 +8,10 @@ import { Text } from '../primitives/text';
 type DayCircleProps = { date: string; isActive: boolean; isToday: boolean };
 
 const styles = StyleSheet.create((theme) => ({
+    // Yoga applies `aspectRatio` before `maxWidth`, so one view with both would be an oval.
+    frame: { width: '88%', maxWidth: theme.space(11) },
     circle: (isActive: boolean) => ({
-        width: '88%',
-        maxWidth: theme.space(11),
+        width: '100%',
         aspectRatio: 1,
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
@@ -37,21 +38,23 @@ export function DayCircle({ date, isActive, isToday }: DayCircleProps): ReactEle
     const dayName = isToday ? 'Today' : day.format('dddd D MMMM');
 
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={`${dayName}, ${isActive ? 'active' : 'no session'}`}
-            style={[styles.circle(isActive), isToday && styles.today]}
-        >
-            <Text
-                variant="captionStrong"
-                color={isActive ? 'onAccent' : 'textMuted'}
-                align="center"
-                maxFontScale={1.2}
+        <View style={styles.frame}>
+            <View
+                accessible
+                role="img"
+                aria-label={`${dayName}, ${isActive ? 'active' : 'no session'}`}
+                style={[styles.circle(isActive), isToday && styles.today]}
             >
-                {day.date()}
-            </Text>
-            {isActive && <View style={styles.activeMark} />}
+                <Text
+                    variant="captionStrong"
+                    color={isActive ? 'onAccent' : 'textMuted'}
+                    align="center"
+                    maxFontScale={1.2}
+                >
+                    {day.date()}
+                </Text>
+                {isActive && <View style={styles.activeMark} />}
+            </View>
         </View>
     );
 }

@@ -2,8 +2,8 @@ import BottomSheet, {
     BottomSheetScrollView,
     type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Modal, Pressable, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,8 @@ export type SheetProps = PropsWithChildren<{
 }>;
 
 const FILL_PARENT = { flex: 1 };
+/** An unsteady tap moves less than this, and so stays a tap. */
+const DRAG_THRESHOLDS: [number, number] = [-16, 16];
 
 const styles = StyleSheet.create((theme) => ({
     viewport: { flex: 1 },
@@ -40,6 +42,7 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps): Reac
     const { theme } = useUnistyles();
     const insets = useSafeAreaInsets();
     const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+    const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
 
     // The keyboard of a field behind the sheet would cover the sheet's buttons.
     useEffect(() => Keyboard.dismiss(), []);
@@ -63,7 +66,12 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps): Reac
         >
             <GestureHandlerRootView>
                 <KeyboardAvoidingView behavior="padding" style={FILL_PARENT}>
-                    <View onAccessibilityEscape={onDismiss} style={styles.viewport}>
+                    <View
+                        collapsable={false}
+                        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+                        onAccessibilityEscape={onDismiss}
+                        style={styles.viewport}
+                    >
                         <Pressable
                             accessible={false}
                             tabIndex={-1}
@@ -78,6 +86,9 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps): Reac
                             backgroundComponent={null}
                             handleComponent={null}
                             topInset={insets.top}
+                            // A sheet that is resized to position 0 never unlocks its scroll view.
+                            maxDynamicContentSize={viewportHeight - insets.top - 1}
+                            activeOffsetY={DRAG_THRESHOLDS}
                             enablePanDownToClose
                             onClose={onDismiss}
                             style={{

@@ -1,7 +1,6 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
     type SwipeableMethods,
@@ -32,10 +31,17 @@ const styles = StyleSheet.create((theme) => ({
 
 export function SwipeableEntry({ entry, onDelete }: SwipeableEntryProps): ReactElement {
     const swipeable = useRef<SwipeableMethods>(null);
-    const [isSwiped, setIsSwiped] = useRecyclingState(false, [entry.id]);
+    const [swipedEntryId, setSwipedEntryId] = useState<string | null>(null);
+    const isSwiped = swipedEntryId === entry.id;
+    const isRecycledWhileOpen = swipedEntryId !== null && !isSwiped;
 
-    // The list reuses this row for other entries, and the swipeable would stay open.
-    useLayoutEffect(() => swipeable.current?.reset(), [entry.id]);
+    useLayoutEffect(() => {
+        if (isRecycledWhileOpen) {
+            // `reset` moves the row back at once, but only `close` stops it from capturing taps.
+            swipeable.current?.reset();
+            swipeable.current?.close();
+        }
+    }, [isRecycledWhileOpen]);
 
     function requestDelete(): void {
         swipeable.current?.close();
@@ -73,8 +79,8 @@ export function SwipeableEntry({ entry, onDelete }: SwipeableEntryProps): ReactE
             ref={swipeable}
             overshootRight={false}
             renderRightActions={renderDeleteAction}
-            onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-            onSwipeableClose={() => setIsSwiped(false)}
+            onSwipeableOpenStartDrag={() => setSwipedEntryId(entry.id)}
+            onSwipeableClose={() => setSwipedEntryId(null)}
         >
             <View style={styles.card}>
                 <EntryCard entry={entry} onPress={handlePress} onDelete={requestDelete} />

@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
-import { useNumberField } from '@/components/forms/use-number-field';
 import { DetailScreen } from '@/components/layout/detail-screen';
 import { findChallenge } from '@/domain/challenges/catalog';
 import type { Challenge } from '@/domain/challenges/types';
-import { DURATION_MIN_RANGE, INTERVAL_SEC_RANGE } from '@/domain/settings';
 import { useChallengeSettings } from '@/hooks/use-challenge-settings';
 
 import { NotFoundScreen } from '../not-found';
@@ -17,18 +15,13 @@ import { DurationCard, IntervalCard } from './number-cards';
 import { LevelCard, ModeCard } from './segmented-cards';
 import { SetupNotices } from './setup-notices';
 import { StartButton } from './start-button';
+import { useSetupFields } from './use-setup-fields';
 import { WorkedExample } from './worked-example';
 
 function ChallengeSetup({ challenge }: { challenge: Challenge }): ReactElement {
     const binding = useChallengeSettings(challenge);
-    const { settings, updateSettings } = binding;
-
-    const intervalField = useNumberField(settings.intervalSec, INTERVAL_SEC_RANGE, (intervalSec) =>
-        updateSettings({ intervalSec }),
-    );
-    const durationField = useNumberField(settings.durationMin, DURATION_MIN_RANGE, (durationMin) =>
-        updateSettings({ durationMin }),
-    );
+    const { settings } = binding;
+    const { intervalField, durationField, commitFields } = useSetupFields(binding);
 
     function openOptions(): void {
         Keyboard.dismiss();
@@ -54,7 +47,7 @@ function ChallengeSetup({ challenge }: { challenge: Challenge }): ReactElement {
             notices={
                 <SetupNotices challenge={challenge} onChangeInterval={intervalField.setValue} />
             }
-            actions={<StartButton challenge={challenge} fields={[intervalField, durationField]} />}
+            actions={<StartButton challenge={challenge} commitFields={commitFields} />}
         >
             <WorkedExample challenge={challenge} settings={settings} />
             <IntervalCard settings={settings} field={intervalField} />

@@ -1,45 +1,30 @@
 import Play from 'lucide-react-native/icons/play';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
-import type { NumberField } from '@/components/forms/use-number-field';
 import type { Challenge } from '@/domain/challenges/types';
+import { isSpoken } from '@/domain/speech/playback';
+import { useAppStores } from '@/hooks/use-app-stores';
 import { useStartSession } from '@/hooks/use-start-session';
 
-type StartButtonProps = { challenge: Challenge; fields: NumberField[] };
+type StartButtonProps = { challenge: Challenge; commitFields(): boolean };
 
-/** Commits `fields` first. When one needed a correction, Setup stays open to show its hint. */
-export function StartButton({ challenge, fields }: StartButtonProps): ReactElement {
+/** Commits typed values first, and stays on Setup when that adds a hint or the tones notice. */
+export function StartButton({ challenge, commitFields }: StartButtonProps): ReactElement {
+    const { getSettings } = useAppStores().settingsStore.getState();
     const startSession = useStartSession(challenge);
-    const wereFieldsValidOnPointerDown = useRef(true);
-
-    function commitFields(): boolean {
-        return fields.map((field) => field.commitText()).every(Boolean);
-    }
-
-    // A pointer can blur a field, and so commit it, before the press arrives.
-    function handlePointerDown(): void {
-        wereFieldsValidOnPointerDown.current = commitFields();
-    }
 
     function handlePress(): void {
-        const areFieldsValid = commitFields() && wereFieldsValidOnPointerDown.current;
-        wereFieldsValidOnPointerDown.current = true;
+        const wasSpoken = isSpoken(challenge, getSettings(challenge));
+        const areFieldsValid = commitFields();
+        const hasLostSpeech = wasSpoken && !isSpoken(challenge, getSettings(challenge));
+
         Keyboard.dismiss();
-        if (areFieldsValid) {
+        if (areFieldsValid && !hasLostSpeech) {
             startSession();
         }
     }
 
-    return (
-        <Button
-            variant="accent"
-            icon={Play}
-            isIconFilled
-            label="Start"
-            onPointerDown={handlePointerDown}
-            onPress={handlePress}
-        />
-    );
+    return <Button variant="accent" icon={Play} isIconFilled label="Start" onPress={handlePress} />;
 }
