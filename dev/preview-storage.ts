@@ -1,16 +1,16 @@
 import type { LogEntry } from '@/domain/activity/log-entry';
 import { createKeyValueStore } from '@/services/key-value-store';
 import type { KeyValueStore } from '@/services/types';
-import { writeEntry } from '@/storage/log-repository';
+import { listEntryKeys, writeEntry } from '@/storage/log-repository';
 import { writeSettings } from '@/storage/settings-repository';
 
 import { createHistory, createLargeHistory, getLastUsedSettings } from './sample-data';
-import type { Scenario } from './scenarios';
+import { isReload, type Scenario } from './scenarios';
 
 /** Each sample history has its own instance, so it never mixes with a fresh install's data. */
 function openSampleStore(id: string, createEntries: () => LogEntry[]): KeyValueStore {
     const store = createKeyValueStore(id);
-    if (store.getAllKeys().length === 0) {
+    if (!isReload() && listEntryKeys(store).length === 0) {
         const entries = createEntries();
         entries.forEach((entry) => writeEntry(store, entry));
         getLastUsedSettings(entries).forEach((settings) => writeSettings(store, settings));

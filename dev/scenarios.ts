@@ -12,7 +12,7 @@ export type Scenario = (typeof SCENARIOS)[number];
 
 const QUERY_KEY = 'scenario';
 
-function isReload(): boolean {
+export function isReload(): boolean {
     const [navigation] = performance.getEntriesByType('navigation');
     return navigation instanceof PerformanceNavigationTiming && navigation.type === 'reload';
 }

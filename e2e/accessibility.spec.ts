@@ -39,11 +39,16 @@ async function listSmallControls(page: Page) {
 test.use({ viewport: { width: 320, height: 1600 } });
 
 for (const stateName of STATE_NAMES) {
-    test(`${stateName} is accessible`, async ({ page }) => {
+    test(`${stateName} has no WCAG violation in either theme`, async ({ page }) => {
         await openState(page, stateName);
 
-        expect.soft(await listSmallControls(page)).toEqual([]);
-        expect.soft(await listViolations(page, 'light')).toEqual([]);
-        expect.soft(await listViolations(page, 'dark')).toEqual([]);
+        expect(await listViolations(page, 'light')).toEqual([]);
+        expect(await listViolations(page, 'dark')).toEqual([]);
+    });
+
+    test(`${stateName} has no touch target under ${MIN_TOUCH_SIZE}`, async ({ page }) => {
+        await openState(page, stateName);
+
+        expect(await listSmallControls(page)).toEqual([]);
     });
 }

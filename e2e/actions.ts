@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { ChallengeSettings } from '@/domain/settings';
 import { createStoredSettings } from '@test/builders';
 
+import { installPromptSeeding } from './prompt-seeding';
 import { seedStorage, type StoredData } from './seed-storage';
 
 export type PreviewOptions = StoredData & { scenario?: string; now?: string };
@@ -12,23 +13,10 @@ export async function openPreview(page: Page, path: string, options: PreviewOpti
     const { scenario, now = '2027-03-26T09:41:00' } = options;
 
     await seedStorage(page, options);
-    await page.addInitScript(() => {
-        const getNativeRandom = Math.random;
-        globalThis.queuedRandomValues = [];
-        Math.random = () => {
-            const queue = globalThis.queuedRandomValues;
-            const isForPrompt = queue.length > 0 && new Error().stack.includes('createPrompt');
-            return isForPrompt ? queue.shift() : getNativeRandom();
-        };
-    });
+    await installPromptSeeding(page);
     await page.clock.install({ time: now });
     await page.goto(scenario ? `${path}?scenario=${scenario}` : path);
     await expect(page.getByRole('heading').first()).toBeVisible();
-}
-
-/** Selects the next prompts: `values` replace the results of `Math.random` in `createPrompt`. */
-export async function queueRandomValues(page: Page, values: number[]) {
-    await page.evaluate((queue) => (globalThis.queuedRandomValues = queue), values);
 }
 
 export function createSettingsRecord(challengeId: string, changes: Partial<ChallengeSettings>) {

@@ -1,5 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
+/** The message of an error that a test causes on purpose. */
+export const INJECTED_ERROR = 'Injected render error';
+
 /** Every test fails on a console error, an uncaught exception or a request to another origin. */
 export const test = base.extend({
     page: async ({ page, baseURL }, runTest) => {
@@ -18,7 +21,7 @@ export const test = base.extend({
 
         await runTest(page);
 
-        expect(problems).toEqual([]);
+        expect(problems.filter((problem) => !problem.includes(INJECTED_ERROR))).toEqual([]);
     },
 });
 

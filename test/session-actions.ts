@@ -39,6 +39,11 @@ export function pressGuardedButton(name: string) {
     pressButton(name);
 }
 
+/** The first line of the prompt on screen. */
+export function getPromptText() {
+    return screen.getByTestId('prompt-text').children[0];
+}
+
 export function typeAndBlur(testID: string, text: string) {
     fireEvent.changeText(screen.getByTestId(testID), text);
     fireEvent(screen.getByTestId(testID), 'blur');

@@ -2,6 +2,7 @@ import { CHALLENGES } from '@/domain/challenges/catalog';
 import { createEntry } from '@test/builders';
 
 import { createSettingsRecord, pressButton } from '../actions';
+import { INJECTED_ERROR, expect } from '../fixtures';
 import type { ScreenStates } from './screen-state';
 
 const SHEET_LABELS = {
@@ -51,6 +52,13 @@ export const SETUP_STATES: ScreenStates = {
             records: createSettingsRecord('months', { volume: 0 }),
         });
         await pressButton(page, 'Decrease volume');
+    },
+    error: async (page, openPath) => {
+        await openPath('/');
+        // Setup formats its interval with `toFixed`, and the error screen formats nothing.
+        await page.evaluate(`Number.prototype.toFixed = () => { throw new Error('${INJECTED_ERROR}'); }; null`);
+        await pressButton(page, /^Simple Colours/);
+        await expect(page.getByText('Something went wrong')).toBeVisible();
     },
     'not-found': (_page, openPath) => openPath('/missing'),
 };

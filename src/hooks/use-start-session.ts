@@ -14,8 +14,9 @@ export function useStartSession(challenge: Challenge): () => void {
             router.dismissTo('/summary');
             return;
         }
-        const settings = settingsStore.getState().getSettings(challenge);
-        sessionStore.getState().startSession(challenge, settings);
+        const { getSettings, persistSettings } = settingsStore.getState();
+        persistSettings(challenge);
+        sessionStore.getState().startSession(challenge, getSettings(challenge));
         router.navigate('/session', { dangerouslySingular: true });
     };
 }

@@ -14,7 +14,7 @@ export type Log = {
     unreadableCount: number;
 };
 
-function listEntryKeys(store: KeyValueStore): string[] {
+export function listEntryKeys(store: KeyValueStore): string[] {
     return store.getAllKeys().filter((key) => key.startsWith(ENTRY_KEY_PREFIX));
 }
 
@@ -38,10 +38,7 @@ export function writeEntry(store: KeyValueStore, entry: LogEntry): boolean {
 
 export function removeEntry(store: KeyValueStore, entryId: string): boolean {
     // A draft that outlived its save would offer the deleted entry again at the next launch.
-    if (readDraft(store)?.id === entryId && !removeDraft(store)) {
-        return false;
-    }
-    return removeRecord(store, ENTRY_KEY_PREFIX + entryId);
+    return removeDraft(store, entryId) && removeRecord(store, ENTRY_KEY_PREFIX + entryId);
 }
 
 /** Removes the draft and every entry, readable or not. Stops at the first failure. */
@@ -57,6 +54,7 @@ export function writeDraft(store: KeyValueStore, entry: LogEntry): boolean {
     return writeRecord(store, DRAFT_KEY, entry);
 }
 
-export function removeDraft(store: KeyValueStore): boolean {
-    return removeRecord(store, DRAFT_KEY);
+/** Leaves a draft of any other entry in place. */
+export function removeDraft(store: KeyValueStore, entryId: string): boolean {
+    return readDraft(store)?.id !== entryId || removeRecord(store, DRAFT_KEY);
 }

@@ -17,6 +17,12 @@ export type ExportStore = StoreApi<ExportState>;
 
 export function createExportStore(services: Services): ExportStore {
     const { fileCache, mailComposer, shareSheet, appLifecycle } = services;
+    const unreleasedUris = new Set<string>();
+
+    function releaseFile(uri: string): void {
+        unreleasedUris.delete(uri);
+        fileCache.releaseFile(uri);
+    }
 
     function writeFile({ mimeType, fileName, content }: ExportDocument): Promise<string> {
         return mimeType === 'application/pdf'
@@ -38,13 +44,17 @@ export function createExportStore(services: Services): ExportStore {
     }
 
     async function deliverDocument(exportDocument: ExportDocument): Promise<void> {
+        // On Android, opening a second composer means that the first one's promise never settles.
+        unreleasedUris.forEach(releaseFile);
+
         const uri = await writeFile(exportDocument);
+        unreleasedUris.add(uri);
         try {
             if (!(await openComposer(exportDocument, uri))) {
                 await shareSheet.shareFile({ uri, mimeType: exportDocument.mimeType });
             }
         } finally {
-            fileCache.releaseFile(uri);
+            releaseFile(uri);
         }
     }
 
@@ -67,7 +77,7 @@ export function createExportStore(services: Services): ExportStore {
         },
     }));
 
-    // On Android the composer's promise may never settle.
+    // On Android, the user can return to the app without closing the composer.
     appLifecycle.addForegroundListener(() => store.setState({ isSending: false }));
     // A killed app leaves its last export in the cache.
     tryOperation(() => fileCache.deleteAllFiles());

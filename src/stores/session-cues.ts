@@ -1,5 +1,5 @@
 import type { Challenge, Prompt } from '@/domain/challenges/types';
-import { getDurationMs, getSecondsToDeadline, getUpcomingPrompt } from '@/domain/session/queries';
+import { getPromptInProgress, getRemainingMs, getSecondsToDeadline, getUpcomingPrompt } from '@/domain/session/queries';
 import type { Session } from '@/domain/session/types';
 import type { ChallengeSettings } from '@/domain/settings';
 import {
@@ -62,8 +62,9 @@ export function createSessionCues(
     }
 
     function playPromptCues(session: Session): void {
-        if (session.promptProgress && session.currentPrompt) {
-            playSequence(createSequence(session.currentPrompt), volume);
+        const prompt = getPromptInProgress(session);
+        if (prompt) {
+            playSequence(createSequence(prompt), volume);
             preloadSequence(createSequence(session.nextPrompt), volume);
             playHaptic();
         }
@@ -81,7 +82,7 @@ export function createSessionCues(
         } else if (session.state === 'paused') {
             stopPlayback();
             playHaptic();
-        } else if (session.activeMs === getDurationMs(session)) {
+        } else if (getRemainingMs(session) === 0) {
             playSequenceAndStop(createToneSequence('tone_finish'), volume);
         } else {
             stopPlayback();

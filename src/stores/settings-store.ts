@@ -13,6 +13,8 @@ type SettingsState = {
     unsavedChallengeIds: string[];
     getSettings(challenge: Challenge): ChallengeSettings;
     updateSettings(challenge: Challenge, changes: Partial<ChallengeSettings>): void;
+    /** Stores settings that are inherited or unsaved, so that the next session has the same. */
+    persistSettings(challenge: Challenge): void;
 };
 
 export type SettingsStore = StoreApi<SettingsState>;
@@ -42,6 +44,14 @@ export function createSettingsStore({ keyValueStore }: Services): SettingsStore 
                 storedSettings: [settings, ...otherSettings],
                 unsavedChallengeIds: isWritten ? otherIds : [...otherIds, challenge.id],
             });
+        },
+
+        persistSettings(challenge) {
+            const { storedSettings, unsavedChallengeIds, updateSettings } = get();
+            const hasOwnSettings = storedSettings.some(({ challengeId }) => challengeId === challenge.id);
+            if (!hasOwnSettings || unsavedChallengeIds.includes(challenge.id)) {
+                updateSettings(challenge, {});
+            }
         },
     }));
 }

@@ -32,12 +32,19 @@ export function hasUnsavedEntry({ summary, isOpen }: SummaryState): boolean {
     return isOpen && summary?.status !== 'tooShort';
 }
 
-export function createSummaryStore({ keyValueStore }: Services, logStore: LogStore): SummaryStore {
+export function createSummaryStore({ keyValueStore, appLifecycle }: Services, logStore: LogStore): SummaryStore {
     const draft = readDraft(keyValueStore);
     const isDraftUnsaved =
         draft !== null && !logStore.getState().entries.some((entry) => entry.id === draft.id);
 
-    return createStore<SummaryState>()((set, get) => ({
+    function removeClosedDraft(): void {
+        const { summary, isOpen } = store.getState();
+        if (summary && !isOpen) {
+            removeDraft(keyValueStore, summary.entry.id);
+        }
+    }
+
+    const store = createStore<SummaryState>()((set, get) => ({
         summary: isDraftUnsaved ? { entry: draft, status: 'recovered' } : null,
         isOpen: isDraftUnsaved,
 
@@ -75,8 +82,13 @@ export function createSummaryStore({ keyValueStore }: Services, logStore: LogSto
         },
 
         closeSummary() {
-            removeDraft(keyValueStore);
             set({ isOpen: false });
+            removeClosedDraft();
         },
     }));
+
+    // The removal fails on a full disk, and the user may have left the app to free some space.
+    appLifecycle.addForegroundListener(removeClosedDraft);
+
+    return store;
 }

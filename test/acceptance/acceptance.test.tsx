@@ -132,7 +132,7 @@ it('9. does not offer to save a session of 5 seconds', () => {
 
     expect(screen.getByText('Too short to log')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
-    expect(keyValueStore.getAllKeys()).toEqual(['schemaVersion']);
+    expect(keyValueStore.getAllKeys()).toEqual(['schemaVersion', 'settings:clock-numbers']);
 });
 
 it('10. updates the list and totals after a swipe-delete', () => {

@@ -52,8 +52,8 @@ describe('confirmation', () => {
         [1, 0, 'This removes 1 session from this phone'],
         [2, 0, 'This removes both sessions from this phone'],
         [84, 0, 'This removes all 84 sessions from this phone and cannot be undone.'],
-        [0, 1, 'This removes 1 unreadable record from this phone'],
-        [3, 2, 'This removes all 3 sessions and 2 unreadable records from this phone'],
+        [0, 1, 'This removes 1 session that could not be read from this phone'],
+        [3, 2, 'This removes all 3 sessions and 2 sessions that could not be read from this phone'],
     ])(
         'describes %i entries and %i unreadable records',
         (entryCount, unreadableCount, expected) => {

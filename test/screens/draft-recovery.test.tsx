@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createEntry } from '../builders';
 import {
@@ -69,6 +69,20 @@ it('offers nothing after a kill at 9 running seconds', () => {
     const services = renderSession();
     advanceSeconds(9);
 
+    killAndRelaunch(services);
+
+    expect(screen).toHavePathname('/');
+});
+
+it('offers nothing after a Discard on a full disk, once the user has freed space', () => {
+    const services = renderSession();
+    advanceSeconds(120);
+    services.keyValueStore.isDiskFull = true;
+    pressButton('Discard');
+    pressButton('Discard session');
+
+    services.keyValueStore.isDiskFull = false;
+    act(() => services.appLifecycle.emitForeground());
     killAndRelaunch(services);
 
     expect(screen).toHavePathname('/');

@@ -23,16 +23,16 @@ function renderEditedEntry() {
 }
 
 it.each([
-    'Friday 26 March 2027, 9:12 am',
-    '200',
-    '5:00',
-    '100',
-    '2',
-    '3.0 seconds',
-    'Seated',
-    'Front half',
-    'Never',
-])('shows %s', (expectedText) => {
+    ['startedAt', 'Friday 26 March 2027, 9:12 am'],
+    ['steps', '200'],
+    ['durationSec', '5:00'],
+    ['prompts', '100'],
+    ['level', '2'],
+    ['intervalSec', '3.0 seconds'],
+    ['mode', 'Seated'],
+    ['clockArea', 'Front half'],
+    ['answerReveal', 'Never'],
+])('shows %s as "%s"', (_field, expectedText) => {
     renderEntry();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

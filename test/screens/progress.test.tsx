@@ -179,8 +179,8 @@ describe('speed setting', () => {
     );
 
     it.each([
-        ['was 4.0 seconds', ENTRIES],
-        ['no change', [createEntry(), createEntry()]],
+        ['at first 4.0 seconds', ENTRIES],
+        ['same as first', [createEntry(), createEntry()]],
         ['first time', [createEntry()]],
     ])('shows "%s" beside the latest setting', (comparison, entries) => {
         renderProgress(entries);

@@ -110,6 +110,17 @@ describe('the cached file', () => {
         expect(fileCache.files.size).toBe(0);
     });
 
+    it('is released by the next export when its composer never settles', async () => {
+        const { appLifecycle, fileCache } = await sendLog();
+        const releaseSpy = jest.spyOn(fileCache, 'releaseFile');
+        act(() => appLifecycle.emitForeground());
+
+        pressButton('Send log');
+        await flushPromises();
+
+        expect(releaseSpy).toHaveBeenCalledTimes(1);
+    });
+
     it('is removed at launch when a killed app left it', () => {
         const services = createFakeServices();
         services.fileCache.files.set('file:///cache/activity-log-20270325.csv', 'date');

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { createStoredSettings } from '../builders';
 import { killAndRelaunch, pressButton, renderApp, selectRadio } from '../render-app';
-import { dragSlider, renderSetup, startSession, typeAndBlur } from '../session-actions';
+import { dragSlider, pressGuardedButton, renderSetup, startSession, typeAndBlur } from '../session-actions';
 
 describe('typed values', () => {
     it.each([
@@ -176,6 +177,19 @@ it('passes the mode on to a challenge that has no settings yet', () => {
     expect(screen.getByRole('radio', { name: 'Seated' })).toBeChecked();
 });
 
+it('keeps the inherited settings that a challenge was started with', () => {
+    renderApp({ path: '/challenge/months', settings: [createStoredSettings('opposites', { mode: 'seated' })] });
+    pressButton('Start');
+    pressGuardedButton('Cancel');
+    pressButton('Back');
+
+    pressButton('Opposites');
+    selectRadio('Standing');
+    pressButton('Back');
+
+    expect(screen.getByLabelText(/^Months.*Seated$/)).toBeOnTheScreen();
+});
+
 describe('when the settings cannot be written', () => {
     beforeEach(() => {
         renderSetup().keyValueStore.isDiskFull = true;
@@ -205,7 +219,7 @@ describe('when the interval is too short for speech', () => {
     it('sets the fastest spoken interval in one tap', () => {
         renderSetup('clock-times', settings);
 
-        pressButton('Speak at 2.0 s');
+        pressButton('Slow to 2.0 seconds');
 
         expect(screen.getByTestId('interval-input')).toHaveDisplayValue('2.0');
         expect(screen.queryByText(/^Too fast to speak/)).toBeNull();

@@ -49,7 +49,7 @@ it.each([
     ['clock-sums', 3, '9 + 6 + 4 is 19. Go round past 12 and step to 7.'],
     ['opposites', 3, 'Hear “seven, then two”, step the other way to 1, then 8'],
     ['months', 1, 'Hear “March”, step to 3'],
-    ['step-or-stay', 1, 'Hear “three”, step to 3. Hear the warning tone first, stay still.'],
+    ['step-or-stay', 1, 'Hear “three”, step to 3. If a buzzer comes first, stay still.'],
     ['one-back', 1, 'Hear “three” and wait. Step to 3 when you hear “twelve”.'],
 ])('explains %s level %i with "%s"', (challengeId, level, expectedSentence) => {
     const challenge = getChallenge(challengeId);

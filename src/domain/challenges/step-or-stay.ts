@@ -11,7 +11,7 @@ function createStayQuestion({ text, audioKeys }: Question): Question {
 export const stepOrStay: Challenge = {
     id: 'step-or-stay',
     name: 'Step or Stay',
-    description: 'Hold still when the tone sounds',
+    description: 'Hold still at the buzzer',
     hasAudioOptions: true,
     maxLevel: 3,
     dialType: 'numbers',
@@ -19,7 +19,7 @@ export const stepOrStay: Challenge = {
     defaults: { intervalSec: 4 },
     instructions: createInstructions(
         'the number',
-        ' If a warning tone sounds and the screen turns red, stay still.',
+        ' If a buzzer sounds and the screen turns red, stay still.',
     ),
     describeLevel: describePairLevel,
     listQuestions: (scope) =>
@@ -39,6 +39,6 @@ export const stepOrStay: Challenge = {
 
     createExample(scope, verb) {
         const { targets, sentence } = clockNumbers.createExample(scope, verb);
-        return { targets, sentence: `${sentence}. Hear the warning tone first, stay still.` };
+        return { targets, sentence: `${sentence}. If a buzzer comes first, stay still.` };
     },
 };

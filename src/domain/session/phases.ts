@@ -1,5 +1,5 @@
 import type { RestSchedule } from '../settings';
-import { getDurationMs, getIntervalMs } from './queries';
+import { canFitInterval, getIntervalMs, getPromptInProgress, getRemainingMs } from './queries';
 import type { CountdownType, PromptFactory, Session } from './types';
 
 const REST_TIMINGS: Record<RestSchedule, { workMs: number; restMs: number }> = {
@@ -8,14 +8,6 @@ const REST_TIMINGS: Record<RestSchedule, { workMs: number; restMs: number }> = {
     '60/30': { workMs: 60_000, restMs: 30_000 },
     '120/60': { workMs: 120_000, restMs: 60_000 },
 };
-
-function getRemainingMs(session: Session): number {
-    return getDurationMs(session) - session.activeMs;
-}
-
-export function canFitInterval(session: Session): boolean {
-    return getIntervalMs(session) <= getRemainingMs(session);
-}
 
 export function isRestDue(session: Session): boolean {
     const { workMs } = REST_TIMINGS[session.settings.restSchedule];
@@ -81,13 +73,14 @@ export function interruptPhase(session: Session, endMs: number): Session {
 
 /** Counts the prompt in progress, if there is one. */
 export function countPrompt(session: Session): Session {
-    if (!session.promptProgress || !session.currentPrompt) {
+    const prompt = getPromptInProgress(session);
+    if (!prompt) {
         return session;
     }
     return {
         ...session,
         promptCount: session.promptCount + 1,
-        stepCount: session.stepCount + session.currentPrompt.targets.length,
+        stepCount: session.stepCount + prompt.targets.length,
         promptProgress: null,
     };
 }

@@ -5,8 +5,13 @@ export function getIntervalMs(session: Session): number {
     return session.settings.intervalSec * 1000;
 }
 
-export function getDurationMs(session: Session): number {
-    return session.settings.durationMin * 60_000;
+/** The active time that is left when the current phase starts. */
+export function getRemainingMs(session: Session): number {
+    return session.settings.durationMin * 60_000 - session.activeMs;
+}
+
+export function canFitInterval(session: Session): boolean {
+    return getIntervalMs(session) <= getRemainingMs(session);
 }
 
 export function hasDeadline(session: Session): boolean {
@@ -30,11 +35,15 @@ export function getSecondsToDeadline(session: Session, nowMs: number): number {
     return Math.ceil((session.deadlineMs - nowMs) / 1000);
 }
 
-/** The prompt that follows the current countdown. */
+/** The current prompt, from its start until it is counted. */
+export function getPromptInProgress(session: Session): Prompt | null {
+    return session.promptProgress ? session.currentPrompt : null;
+}
+
+/** The prompt that is on screen after the current countdown. */
 export function getUpcomingPrompt(session: Session): Prompt {
-    return session.promptProgress && session.currentPrompt
-        ? session.currentPrompt
-        : session.nextPrompt;
+    const keepsCurrentPrompt = session.promptProgress !== null || !canFitInterval(session);
+    return session.currentPrompt && keepsCurrentPrompt ? session.currentPrompt : session.nextPrompt;
 }
 
 function getHalfwayMs(session: Session): number {

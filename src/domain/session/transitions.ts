@@ -1,5 +1,4 @@
 import {
-    canFitInterval,
     completePhase,
     countPrompt,
     interruptPhase,
@@ -7,7 +6,7 @@ import {
     startCountdown,
     startRunning,
 } from './phases';
-import { getIntervalMs, hasDeadline } from './queries';
+import { canFitInterval, getIntervalMs, hasDeadline } from './queries';
 import type { PromptFactory, Session } from './types';
 
 type SessionOptions = Pick<Session, 'id' | 'challengeId' | 'settings' | 'startedAt' | 'nextPrompt'>;

@@ -18,10 +18,10 @@ export function describeDeletion(entryCount: number, unreadableCount: number): s
         phrases.push(describeEntries(entryCount));
     }
     if (unreadableCount > 0) {
-        phrases.push(formatCount(unreadableCount, 'unreadable record'));
+        phrases.push(`${formatCount(unreadableCount, 'session')} that could not be read`);
     }
 
     return phrases.length === 0
-        ? 'There are no sessions on this phone. This removes only leftover copies of your log.'
+        ? 'There are no sessions on this phone. This removes only files left from sending a log or report.'
         : `This removes ${phrases.join(' and ')} from this phone and cannot be undone.`;
 }

@@ -32,9 +32,9 @@ function describeFirstSetting(setting: SpeedSetting, unit: 's' | 'seconds'): str
         return 'first time';
     }
     if (firstEntry.intervalSec === latestEntry.intervalSec) {
-        return 'no change';
+        return 'same as first';
     }
-    return `was ${formatInterval(firstEntry.intervalSec, unit)}`;
+    return `at first ${formatInterval(firstEntry.intervalSec, unit)}`;
 }
 
 export function SpeedRow({ setting }: { setting: SpeedSetting }): ReactElement {

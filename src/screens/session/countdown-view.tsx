@@ -25,6 +25,7 @@ const START_POSITIONS: Record<Mode, string> = {
     wheelchair: 'Roll to the centre, facing 12',
 };
 
+const RETURN_TO_CENTRE_SEC = 10;
 const RING_RADIUS = 90;
 const RING_WIDTH = 14;
 
@@ -46,7 +47,9 @@ export function CountdownView({ session, title, children }: CountdownViewProps):
     const { colors } = useUnistyles().theme;
     const { isNarrow } = useResponsiveLayout();
     const remainingSec = useSessionQuery(session, getSecondsToDeadline);
-    const heading = session.countdownType === 'rest' ? 'Rest' : 'Get ready';
+    const isRest = session.countdownType === 'rest';
+    const instruction = isRest && remainingSec > RETURN_TO_CENTRE_SEC ? 'Catch your breath' : START_POSITIONS[session.settings.mode];
+    const heading = isRest ? 'Rest' : 'Get ready';
     const { countdownCaption } = getUpcomingPrompt(session);
     useAnnouncement(countdownCaption === undefined ? heading : `${heading}. ${countdownCaption}`);
 
@@ -97,7 +100,7 @@ export function CountdownView({ session, title, children }: CountdownViewProps):
                         </Text>
                     )}
                     <Text variant={isNarrow ? 'cardTitle' : 'heading'} align="center">
-                        {START_POSITIONS[session.settings.mode]}
+                        {instruction}
                     </Text>
                 </View>
             </View>

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Challenge } from '@/domain/challenges/types';
+import { getPromptInProgress } from '@/domain/session/queries';
 import type { Session } from '@/domain/session/types';
 import { isSpoken } from '@/domain/speech/playback';
 import { useSoundNotice } from '@/hooks/use-sound-notice';
@@ -13,13 +14,12 @@ export function usePromptAnnouncement(session: Session, challenge: Challenge): v
     const arePromptsSpoken = useMemo(() => isSpoken(challenge, settings), [challenge, settings]);
 
     const isVoiceHeard = arePromptsSpoken && soundNotice.cause === null;
-    const isPromptRunning = session.state === 'running' && session.promptProgress !== null;
-    const prompt = isPromptRunning && !isVoiceHeard ? session.currentPrompt : null;
+    const prompt = session.state === 'running' && !isVoiceHeard ? getPromptInProgress(session) : null;
 
     useEffect(() => {
         if (prompt) {
-            const message = prompt.variant === 'stay' ? `Stay. ${prompt.text}` : prompt.text;
-            AccessibilityInfo.announceForAccessibility(message);
+            const phrases = [prompt.variant === 'stay' && 'Stay', prompt.text, prompt.caption];
+            AccessibilityInfo.announceForAccessibility(phrases.filter(Boolean).join('. '));
         }
     }, [prompt]);
 }

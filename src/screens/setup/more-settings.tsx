@@ -34,7 +34,7 @@ const REVEAL_DESCRIPTIONS: Record<AnswerReveal, string> = {
 const COUNTDOWN_DESCRIPTIONS: Record<CountdownSec, string> = {
     3: 'The phone is within reach',
     10: 'You have a few steps to go',
-    20: 'Take all the time you need',
+    20: 'You have further to go',
 };
 
 const REST_DESCRIPTIONS: Record<RestSchedule, string> = {
@@ -74,7 +74,7 @@ export function MoreSettings({ settings, updateSettings }: SettingsBinding): Rea
         <RowGroup>
             <ChoiceRow
                 label="Clock area"
-                explanation="Use half the clock if you hold a bench, sit down or want to train one side."
+                explanation="Use half the clock if you hold a worktop or rail, sit down or want to train one side."
                 choices={AREA_CHOICES}
                 selectedValue={settings.clockArea}
                 onSelect={(clockArea) => updateSettings({ clockArea })}

@@ -32,15 +32,13 @@ const styles = StyleSheet.create((theme) => ({
     sliderEnds: { flexDirection: 'row', justifyContent: 'space-between' },
 }));
 
-function describePace(intervalSec: number): string {
-    const promptsPerMinute = 60 / intervalSec;
-    const pace = `${Math.round(promptsPerMinute)} a minute`;
-    return Number.isInteger(promptsPerMinute) ? pace : `About ${pace}`;
+function countPrompts(durationMin: number, intervalSec: number): number {
+    return Math.floor((durationMin * 60) / intervalSec);
 }
 
 export function IntervalCard({ settings: { intervalSec }, field }: NumberCardProps): ReactElement {
     return (
-        <Card title="Prompt interval" caption={describePace(intervalSec)}>
+        <Card title="Prompt interval" caption={`${countPrompts(1, intervalSec)} a minute`}>
             <NumberInput
                 testID="interval-input"
                 label="Prompt interval"
@@ -72,7 +70,7 @@ export function IntervalCard({ settings: { intervalSec }, field }: NumberCardPro
 }
 
 export function DurationCard({ settings, field }: NumberCardProps): ReactElement {
-    const promptCount = Math.floor((settings.durationMin * 60) / settings.intervalSec);
+    const promptCount = countPrompts(settings.durationMin, settings.intervalSec);
 
     return (
         <Card title="Session length" caption={formatCount(promptCount, 'prompt')}>

@@ -45,9 +45,9 @@ export function SetupNotices({ challenge, onChangeInterval }: SetupNoticesProps)
             {intervalSec < spokenIntervalSec && (
                 <Banner
                     icon={Bell}
-                    message="Too fast to speak. You will hear a tone and read each prompt on screen."
+                    message="Too fast to speak. A tone replaces the voice, and you read each prompt on screen."
                     action={{
-                        label: `Speak at ${formatInterval(spokenIntervalSec)}`,
+                        label: `Slow to ${formatInterval(spokenIntervalSec, 'seconds')}`,
                         onPress: () => onChangeInterval(spokenIntervalSec),
                     }}
                 />

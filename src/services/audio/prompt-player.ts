@@ -5,6 +5,9 @@ import { createClipPlaylist, type ClipPlaylist } from './clip-playlist';
 import { createEmitter } from '../emitter';
 import type { PlaybackRequest, PlaybackResult, PromptPlayer } from '../types';
 
+/** Shorter than the shortest interval, after which the next prompt replaces the request. */
+const START_TIMEOUT_MS = 900;
+
 /**
  * Alternates two playlists: the current one plays while the standby one loads the next prompt.
  * Android goes silent once a few dozen native players are alive.
@@ -22,15 +25,21 @@ export function createPromptPlayer(): PromptPlayer {
     /** The unplayed request in `standbyPlaylist`. */
     let preloadedRequest: PlaybackRequest | null = null;
     let preloadTimeout: ReturnType<typeof setTimeout> | undefined;
+    let startTimeout: ReturnType<typeof setTimeout> | undefined;
 
     function createPlaylist(): ClipPlaylist {
         return createClipPlaylist({ onLoad: startPendingRequest, onError: handlePlaylistError });
     }
 
+    function clearPendingRequest(): void {
+        pendingRequest = null;
+        clearTimeout(startTimeout);
+    }
+
     function releaseCurrentPlaylist(): void {
         currentPlaylist?.release();
         currentPlaylist = null;
-        pendingRequest = null;
+        clearPendingRequest();
     }
 
     function releaseStandbyPlaylist(): void {
@@ -64,7 +73,7 @@ export function createPromptPlayer(): PromptPlayer {
             return;
         }
         const { volume } = pendingRequest;
-        pendingRequest = null;
+        clearPendingRequest();
         try {
             currentPlaylist.play(volume);
         } catch {
@@ -111,7 +120,10 @@ export function createPromptPlayer(): PromptPlayer {
             failPlayback();
             return;
         }
+        clearPendingRequest();
         pendingRequest = request;
+        // iOS reports no error for a clip that never loads. A late start still plays.
+        startTimeout = setTimeout(() => resultEmitter.emit('failed'), START_TIMEOUT_MS);
         startPendingRequest();
     }
 

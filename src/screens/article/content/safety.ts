@@ -60,7 +60,7 @@ export const safetyArticle: Article = {
                 {
                     label: 'Clock area',
                     value: CLOCK_AREA_NAMES.front,
-                    reason: `No answer is behind you. With a support at your side, try ${CLOCK_AREA_NAMES.right} or ${CLOCK_AREA_NAMES.left}.`,
+                    reason: `No answer is behind you. Support on your left? Choose ${CLOCK_AREA_NAMES.right}. On your right? Choose ${CLOCK_AREA_NAMES.left}.`,
                 },
                 {
                     label: 'Time to get ready',
