@@ -8,16 +8,13 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MIN_TOUCH_SIZE = 48;
 const CONTROL_ROLES = ['button', 'link', 'radio', 'slider', 'switch', 'tab', 'textbox'] as const;
 
-async function listViolations(page: Page, colorScheme: 'light' | 'dark') {
-    await page.emulateMedia({ colorScheme });
+async function listViolations(page: Page) {
     const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
         .withTags(WCAG_TAGS)
         .analyze();
 
-    return violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${colorScheme}: ${id}: ${node.html}`),
-    );
+    return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
 async function listSmallControls(page: Page) {
@@ -39,12 +36,15 @@ async function listSmallControls(page: Page) {
 test.use({ viewport: { width: 320, height: 1600 } });
 
 for (const stateName of STATE_NAMES) {
-    test(`${stateName} has no WCAG violation in either theme`, async ({ page }) => {
-        await openState(page, stateName);
+    for (const colorScheme of ['light', 'dark'] as const) {
+        test(`${stateName} has no WCAG violation in the ${colorScheme} theme`, async ({ page }) => {
+            await page.emulateMedia({ colorScheme });
 
-        expect(await listViolations(page, 'light')).toEqual([]);
-        expect(await listViolations(page, 'dark')).toEqual([]);
-    });
+            await openState(page, stateName);
+
+            expect(await listViolations(page)).toEqual([]);
+        });
+    }
 
     test(`${stateName} has no touch target under ${MIN_TOUCH_SIZE}`, async ({ page }) => {
         await openState(page, stateName);

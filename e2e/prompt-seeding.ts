@@ -27,7 +27,11 @@ export type PromptSelection = Partial<ChallengeSettings> & {
  * Makes `text` the first prompt of the next session. A challenge samples its targets and then one
  * of their questions, and `listQuestions` groups the questions in that order.
  */
-export async function selectFirstPrompt(page: Page, challengeId: string, selection: PromptSelection) {
+export async function selectFirstPrompt(
+    page: Page,
+    challengeId: string,
+    selection: PromptSelection,
+) {
     const { text, level, clockArea = 'whole', questionsPerTarget = 1 } = selection;
     const challenge = getChallenge(challengeId);
     const questions = challenge.listQuestions(getPromptScope(challenge, level, clockArea));

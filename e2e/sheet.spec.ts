@@ -1,3 +1,5 @@
+import { createEntry } from '@test/builders';
+
 import { openPreview, pressButton, skipSeconds, startSession } from './actions';
 import { expect, test } from './fixtures';
 
@@ -14,16 +16,17 @@ test('a tap outside the Stop sheet leaves the session paused', async ({ page }) 
     await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
 });
 
-test('a sheet scrolls to its last button when its height shrinks, as under a keyboard', async ({
-    page,
-}) => {
-    await openPreview(page, '/help');
-    await pressButton(page, 'Delete all activity');
-    await page.getByRole('textbox').click();
+test('a sheet that grows taller than the screen scrolls to its last button', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 320 });
+    await openPreview(page, '/entry/first', {
+        scenario: 'disk-full',
+        entries: [createEntry({ id: 'first' })],
+    });
+    await pressButton(page, 'Delete');
+    await pressButton(page, 'Delete entry');
+    await page.getByRole('alert').hover();
 
-    await page.setViewportSize({ width: 390, height: 300 });
+    await page.mouse.wheel(0, 500);
 
-    const cancelButton = page.getByRole('button', { name: 'Cancel' });
-    await cancelButton.hover();
-    await expect(cancelButton).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
 });

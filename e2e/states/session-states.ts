@@ -74,10 +74,24 @@ export const SESSION_STATES: ScreenStates = {
     session: createSessionState('clock-numbers', { text: '2' }, (page) => skipSeconds(page, 3)),
     'session-two-targets': createSessionState('clock-times', { text: '4:50' }),
     'session-colours': createSessionState('simple-colours', { text: 'Yellow' }),
-    'session-white-back-half': createSessionState('simple-colours', { clockArea: 'back', text: 'White' }),
-    'session-muted-front-half': createSessionState('clock-sums', { scenario: 'muted', clockArea: 'front' }),
-    'session-muted-seated': createSessionState('clock-times', { scenario: 'muted', level: 1, mode: 'seated' }),
-    'session-volume-zero-wheelchair': createSessionState('clock-times', { volume: 0, mode: 'wheelchair', text: '12:05' }),
+    'session-white-back-half': createSessionState('simple-colours', {
+        clockArea: 'back',
+        text: 'White',
+    }),
+    'session-muted-front-half': createSessionState('clock-sums', {
+        scenario: 'muted',
+        clockArea: 'front',
+    }),
+    'session-muted-seated': createSessionState('clock-times', {
+        scenario: 'muted',
+        level: 1,
+        mode: 'seated',
+    }),
+    'session-volume-zero-wheelchair': createSessionState('clock-times', {
+        volume: 0,
+        mode: 'wheelchair',
+        text: '12:05',
+    }),
     'session-stay': createStayState(2),
     'session-longest-step-or-stay': createStayState(3),
     'session-rest': createSessionState('one-back', { restSchedule: '20/20' }, (page) =>

@@ -56,7 +56,16 @@ export const SETUP_STATES: ScreenStates = {
     error: async (page, openPath) => {
         await openPath('/');
         // Setup formats its interval with `toFixed`, and the error screen formats nothing.
-        await page.evaluate(`Number.prototype.toFixed = () => { throw new Error('${INJECTED_ERROR}'); }; null`);
+        await page.evaluate((message) => {
+            const failFormatting = () => {
+                throw new Error(message);
+            };
+            addEventListener(
+                'click',
+                () => Object.assign(Number.prototype, { toFixed: failFormatting }),
+                { capture: true },
+            );
+        }, INJECTED_ERROR);
         await pressButton(page, /^Simple Colours/);
         await expect(page.getByText('Something went wrong')).toBeVisible();
     },

@@ -1,5 +1,10 @@
 import type { Challenge, Prompt } from '@/domain/challenges/types';
-import { getPromptInProgress, getRemainingMs, getSecondsToDeadline, getUpcomingPrompt } from '@/domain/session/queries';
+import {
+    getPromptInProgress,
+    getRemainingMs,
+    getSecondsToDeadline,
+    getUpcomingPrompt,
+} from '@/domain/session/queries';
 import type { Session } from '@/domain/session/types';
 import type { ChallengeSettings } from '@/domain/settings';
 import {

@@ -48,7 +48,9 @@ export function createSettingsStore({ keyValueStore }: Services): SettingsStore 
 
         persistSettings(challenge) {
             const { storedSettings, unsavedChallengeIds, updateSettings } = get();
-            const hasOwnSettings = storedSettings.some(({ challengeId }) => challengeId === challenge.id);
+            const hasOwnSettings = storedSettings.some(
+                ({ challengeId }) => challengeId === challenge.id,
+            );
             if (!hasOwnSettings || unsavedChallengeIds.includes(challenge.id)) {
                 updateSettings(challenge, {});
             }

@@ -32,7 +32,10 @@ export function hasUnsavedEntry({ summary, isOpen }: SummaryState): boolean {
     return isOpen && summary?.status !== 'tooShort';
 }
 
-export function createSummaryStore({ keyValueStore, appLifecycle }: Services, logStore: LogStore): SummaryStore {
+export function createSummaryStore(
+    { keyValueStore, appLifecycle }: Services,
+    logStore: LogStore,
+): SummaryStore {
     const draft = readDraft(keyValueStore);
     const isDraftUnsaved =
         draft !== null && !logStore.getState().entries.some((entry) => entry.id === draft.id);

@@ -4,7 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { NumberTarget } from '@/components/dial/number-face';
 
 import { advanceSeconds, pressButton, readStoredEntries } from '../render-app';
-import { getPromptText, pressGuardedButton, renderSession, renderSetup, stopSession } from '../session-actions';
+import {
+    getPromptText,
+    pressGuardedButton,
+    renderSession,
+    renderSetup,
+    stopSession,
+} from '../session-actions';
 
 /** The labels that the session's dial draws, by clock position. */
 function getTargetLabels() {
@@ -103,7 +109,9 @@ describe('a stay in Step or Stay', () => {
     it('has a red panel from its start', () => {
         renderStay();
 
-        const redViews = screen.root.findAll(({ type, props }) => type === 'View' && props.style?.backgroundColor === '#991b1b');
+        const redViews = screen.root.findAll(
+            ({ type, props }) => type === 'View' && props.style?.backgroundColor === '#991b1b',
+        );
 
         expect(redViews).toHaveLength(1);
     });
@@ -111,12 +119,17 @@ describe('a stay in Step or Stay', () => {
     it('plays tone_stay in place of tone_prompt when prompts are tones', () => {
         const { promptPlayer } = renderStay({ level: 3, intervalSec: 1 });
 
-        expect(promptPlayer.getPlayedClipIds().slice(-2)).toEqual(['tones/tone_prompt', 'tones/tone_stay']);
+        expect(promptPlayer.getPlayedClipIds().slice(-2)).toEqual([
+            'tones/tone_prompt',
+            'tones/tone_stay',
+        ]);
     });
 
     it('is announced to the screen reader with the sound off', () => {
         renderStay({ volume: 0 });
 
-        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(`Stay. ${getPromptText()}`);
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+            `Stay. ${getPromptText()}`,
+        );
     });
 });

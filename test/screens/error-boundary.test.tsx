@@ -9,16 +9,15 @@ import { renderSession } from '../session-actions';
 function crashSession() {
     const services = renderSession();
     advanceSeconds(12);
-    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
     const splitSpy = jest.spyOn(promptLayout, 'splitPromptText').mockImplementation(() => {
         throw new Error('Injected render error');
     });
     advanceSeconds(4);
     splitSpy.mockRestore();
+    errorSpy.mockClear();
     return services;
 }
-
-afterEach(() => jest.mocked(console.error).mockRestore());
 
 it('shows the error screen when a screen throws', () => {
     crashSession();

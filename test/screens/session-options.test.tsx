@@ -101,4 +101,3 @@ describe('a rest', () => {
         expect(screen.getByText('Paused')).toBeOnTheScreen();
     });
 });
-

@@ -2,7 +2,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createStoredSettings } from '../builders';
 import { killAndRelaunch, pressButton, renderApp, selectRadio } from '../render-app';
-import { dragSlider, pressGuardedButton, renderSetup, startSession, typeAndBlur } from '../session-actions';
+import {
+    dragSlider,
+    pressGuardedButton,
+    renderSetup,
+    startSession,
+    typeAndBlur,
+} from '../session-actions';
 
 describe('typed values', () => {
     it.each([
@@ -178,7 +184,10 @@ it('passes the mode on to a challenge that has no settings yet', () => {
 });
 
 it('keeps the inherited settings that a challenge was started with', () => {
-    renderApp({ path: '/challenge/months', settings: [createStoredSettings('opposites', { mode: 'seated' })] });
+    renderApp({
+        path: '/challenge/months',
+        settings: [createStoredSettings('opposites', { mode: 'seated' })],
+    });
     pressButton('Start');
     pressGuardedButton('Cancel');
     pressButton('Back');

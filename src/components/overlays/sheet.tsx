@@ -3,9 +3,9 @@ import BottomSheet, {
     type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, Modal, Pressable, View, useWindowDimensions } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
+import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -18,7 +18,8 @@ export type SheetProps = PropsWithChildren<{
     onDismiss(): void;
 }>;
 
-const FILL_PARENT = { flex: 1 };
+/** Ends before the keyboard's animation does: a sheet that is still moving cannot scroll. */
+const ANIMATION_CONFIG = { duration: 200 };
 /** An unsteady tap moves less than this, and so stays a tap. */
 const DRAG_THRESHOLDS: [number, number] = [-16, 16];
 
@@ -42,7 +43,7 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps): Reac
     const { theme } = useUnistyles();
     const insets = useSafeAreaInsets();
     const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-    const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
+    const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
     // The keyboard of a field behind the sheet would cover the sheet's buttons.
     useEffect(() => Keyboard.dismiss(), []);
@@ -65,53 +66,45 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps): Reac
             onRequestClose={onDismiss}
         >
             <GestureHandlerRootView>
-                <KeyboardAvoidingView behavior="padding" style={FILL_PARENT}>
-                    <View
-                        collapsable={false}
-                        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-                        onAccessibilityEscape={onDismiss}
-                        style={styles.viewport}
+                <View collapsable={false} onAccessibilityEscape={onDismiss} style={styles.viewport}>
+                    <Pressable
+                        accessible={false}
+                        tabIndex={-1}
+                        onPress={onDismiss}
+                        style={styles.backdrop}
+                    />
+                    <BottomSheet
+                        // By default the sheet is one accessible element, which hides its controls.
+                        accessible={false}
+                        accessibilityRole={null}
+                        accessibilityLabel={null}
+                        backgroundComponent={null}
+                        handleComponent={null}
+                        topInset={insets.top}
+                        animationConfigs={ANIMATION_CONFIG}
+                        activeOffsetY={DRAG_THRESHOLDS}
+                        enablePanDownToClose
+                        onClose={onDismiss}
+                        style={{
+                            overflow: 'hidden',
+                            borderTopLeftRadius: theme.radius.card,
+                            borderTopRightRadius: theme.radius.card,
+                            backgroundColor: theme.colors.surface,
+                        }}
                     >
-                        <Pressable
-                            accessible={false}
-                            tabIndex={-1}
-                            onPress={onDismiss}
-                            style={styles.backdrop}
-                        />
-                        <BottomSheet
-                            // By default the sheet is one accessible element, which hides its controls.
-                            accessible={false}
-                            accessibilityRole={null}
-                            accessibilityLabel={null}
-                            backgroundComponent={null}
-                            handleComponent={null}
-                            topInset={insets.top}
-                            // A sheet that is resized to position 0 never unlocks its scroll view.
-                            maxDynamicContentSize={viewportHeight - insets.top - 1}
-                            activeOffsetY={DRAG_THRESHOLDS}
-                            enablePanDownToClose
-                            onClose={onDismiss}
-                            style={{
-                                overflow: 'hidden',
-                                borderTopLeftRadius: theme.radius.card,
-                                borderTopRightRadius: theme.radius.card,
-                                backgroundColor: theme.colors.surface,
-                            }}
+                        <BottomSheetScrollView
+                            ref={scrollViewRef}
+                            keyboardShouldPersistTaps="handled"
                         >
-                            <BottomSheetScrollView
-                                ref={scrollViewRef}
-                                keyboardShouldPersistTaps="handled"
-                            >
-                                <View style={styles.content(insets.bottom)}>
-                                    <View style={styles.title}>
-                                        <PageTitle title={title} subtitle={message} />
-                                    </View>
-                                    {children}
+                            <View style={styles.content(Math.max(insets.bottom, keyboardHeight))}>
+                                <View style={styles.title}>
+                                    <PageTitle title={title} subtitle={message} />
                                 </View>
-                            </BottomSheetScrollView>
-                        </BottomSheet>
-                    </View>
-                </KeyboardAvoidingView>
+                                {children}
+                            </View>
+                        </BottomSheetScrollView>
+                    </BottomSheet>
+                </View>
             </GestureHandlerRootView>
         </Modal>
     );

@@ -48,7 +48,10 @@ export function CountdownView({ session, title, children }: CountdownViewProps):
     const { isNarrow } = useResponsiveLayout();
     const remainingSec = useSessionQuery(session, getSecondsToDeadline);
     const isRest = session.countdownType === 'rest';
-    const instruction = isRest && remainingSec > RETURN_TO_CENTRE_SEC ? 'Catch your breath' : START_POSITIONS[session.settings.mode];
+    const instruction =
+        isRest && remainingSec > RETURN_TO_CENTRE_SEC
+            ? 'Catch your breath'
+            : START_POSITIONS[session.settings.mode];
     const heading = isRest ? 'Rest' : 'Get ready';
     const { countdownCaption } = getUpcomingPrompt(session);
     useAnnouncement(countdownCaption === undefined ? heading : `${heading}. ${countdownCaption}`);

@@ -14,7 +14,8 @@ export function usePromptAnnouncement(session: Session, challenge: Challenge): v
     const arePromptsSpoken = useMemo(() => isSpoken(challenge, settings), [challenge, settings]);
 
     const isVoiceHeard = arePromptsSpoken && soundNotice.cause === null;
-    const prompt = session.state === 'running' && !isVoiceHeard ? getPromptInProgress(session) : null;
+    const prompt =
+        session.state === 'running' && !isVoiceHeard ? getPromptInProgress(session) : null;
 
     useEffect(() => {
         if (prompt) {
