@@ -55,16 +55,18 @@ export const SETUP_STATES: ScreenStates = {
     },
     error: async (page, openPath) => {
         await openPath('/');
-        // Setup formats its interval with `toFixed`, and the error screen formats nothing.
+        // Makes the next screen throw when it formats the default interval of 4.0 s.
         await page.evaluate((message) => {
-            const failFormatting = () => {
-                throw new Error(message);
-            };
-            addEventListener(
-                'click',
-                () => Object.assign(Number.prototype, { toFixed: failFormatting }),
-                { capture: true },
-            );
+            const formatNatively = Number.prototype.toFixed;
+            function toFixed(digitCount) {
+                if (Number(this) === 4 && digitCount === 1) {
+                    throw new Error(message);
+                }
+                return formatNatively.call(this, digitCount);
+            }
+            addEventListener('click', () => Object.assign(Number.prototype, { toFixed }), {
+                capture: true,
+            });
         }, INJECTED_ERROR);
         await pressButton(page, /^Simple Colours/);
         await expect(page.getByText('Something went wrong')).toBeVisible();
