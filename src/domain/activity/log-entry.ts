@@ -34,8 +34,17 @@ export function sortNewestFirst(entries: LogEntry[]): LogEntry[] {
         .map(({ entry }) => entry);
 }
 
+/** A binary search of `entries`, which is newest first. */
+export function countEntriesAfter(entries: LogEntry[], timestamp: string): number {
+    return sortedIndexBy<Pick<LogEntry, 'startedAt'>>(
+        entries,
+        { startedAt: timestamp },
+        (entry) => -Date.parse(entry.startedAt),
+    );
+}
+
 /** Inserts `newEntry` into `entries`, which is newest first. */
 export function insertEntry(entries: LogEntry[], newEntry: LogEntry): LogEntry[] {
-    const index = sortedIndexBy(entries, newEntry, (entry) => -Date.parse(entry.startedAt));
+    const index = countEntriesAfter(entries, newEntry.startedAt);
     return entries.slice(0, index).concat(newEntry, entries.slice(index));
 }

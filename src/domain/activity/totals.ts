@@ -1,13 +1,18 @@
 import { formatInteger, pluralizeNoun } from '../format';
 import { addDays, type DateRange } from './dates';
-import { getEntryDate, type LogEntry } from './log-entry';
+import { countEntriesAfter, getEntryDate, type LogEntry } from './log-entry';
 
 export type Totals = { steps: number; durationSec: number; sessionCount: number };
 
 export type PeriodTotals = { label: string; totals: Totals };
 
+/** `entries` is newest first, so only those near the range need their date checked. */
 export function filterByDate(entries: LogEntry[], { firstDate, lastDate }: DateRange): LogEntry[] {
-    return entries.filter((entry) => {
+    // Every time zone's offset is from -12:00 to +14:00.
+    const startIndex = countEntriesAfter(entries, `${lastDate}T23:59:59-12:00`);
+    const endIndex = countEntriesAfter(entries, `${addDays(firstDate, -1)}T23:59:59+14:00`);
+
+    return entries.slice(startIndex, endIndex).filter((entry) => {
         const date = getEntryDate(entry);
         return date >= firstDate && date <= lastDate;
     });
