@@ -50,11 +50,11 @@ export function createSessionStore(dependencies: SessionDependencies): SessionSt
             challenge.createPrompt({ ...scope, previousPrompt });
         const initialSession = createSession(
             {
-                id: services.createUuid(),
                 challengeId: challenge.id,
                 settings,
                 startedAt: dayjs().format(),
                 nextPrompt: createPrompt(null),
+                id: services.createUuid(),
             },
             getMonotonicMs(),
         );

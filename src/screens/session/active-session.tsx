@@ -13,7 +13,7 @@ import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 import { CountdownView } from './countdown-view';
 import { ExerciseView } from './exercise-view';
 import { getPromptLayout } from './prompt-layout';
-import { SessionControls } from './session-controls';
+import { SessionContext } from './session-context';
 import { StopSheet } from './stop-sheet';
 import { usePromptAnnouncement } from './use-prompt-announcement';
 
@@ -22,7 +22,9 @@ export function ActiveSession({ session }: { session: Session }): ReactElement {
     const [isConfirmingStop, setIsConfirmingStop] = useState(false);
     const { isShort } = useResponsiveLayout();
     const challenge = getChallenge(session.challengeId);
-    const { level, clockArea } = session.settings;
+    const { settings } = session;
+    const { level, clockArea } = settings;
+    const isCountdown = session.state === 'countdown';
     const title = `${challenge.name} · Level ${level}`;
 
     // Measured here, during the first countdown, so that no prompt waits for it.
@@ -47,40 +49,26 @@ export function ActiveSession({ session }: { session: Session }): ReactElement {
     usePreventRemove(true, requestStop);
     usePromptAnnouncement(session, challenge);
 
-    const controls = (
-        <SessionControls
-            state={session.state}
-            countdownType={session.countdownType}
-            onStop={requestStop}
-        />
-    );
-
     return (
-        <>
+        <SessionContext value={session}>
             <MaxFontScaleContext value={isShort ? 1 : FIXED_MAX_FONT_SCALE}>
-                {session.state === 'countdown' ? (
-                    <CountdownView session={session} title={title}>
-                        {controls}
-                    </CountdownView>
-                ) : (
-                    <ExerciseView
-                        session={session}
-                        challenge={challenge}
-                        title={title}
-                        layout={layout}
-                    >
-                        {controls}
-                    </ExerciseView>
-                )}
+                {isCountdown && <CountdownView title={title} onStop={requestStop} />}
+                <ExerciseView
+                    challenge={challenge}
+                    settings={settings}
+                    title={title}
+                    layout={layout}
+                    isHidden={isCountdown}
+                    onStop={requestStop}
+                />
             </MaxFontScaleContext>
             {isConfirmingStop && (
                 <StopSheet
-                    session={session}
                     onStop={stopSession}
                     onResume={cancelStop}
                     onDismiss={() => setIsConfirmingStop(false)}
                 />
             )}
-        </>
+        </SessionContext>
     );
 }

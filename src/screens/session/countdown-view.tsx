@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { GuardedButton } from '@/components/buttons/guarded-button';
 import { getViewBox } from '@/components/dial/geometry';
 import { TimedArc } from '@/components/dial/timed-arc';
 import { useAnnouncement } from '@/components/feedback/use-announcement';
@@ -10,14 +11,15 @@ import { Footer } from '@/components/layout/footer';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/primitives/text';
 import { getSecondsToDeadline, getUpcomingPrompt } from '@/domain/session/queries';
-import type { Session } from '@/domain/session/types';
 import type { Mode } from '@/domain/settings';
+import { useAppStores } from '@/hooks/use-app-stores';
 import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
+import { useSession, useSessionQuery } from './session-context';
+import { SessionControls } from './session-controls';
 import { SessionTitle } from './session-title';
-import { useSessionQuery } from './use-session-query';
 
-type CountdownViewProps = PropsWithChildren<{ session: Session; title: string }>;
+type CountdownViewProps = { title: string; onStop(): void };
 
 const START_POSITIONS: Record<Mode, string> = {
     standing: 'Stand in the centre, facing 12',
@@ -43,10 +45,12 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** Has no accent panel and no dial, so that 3, 2 and 1 are never taken for prompts. */
-export function CountdownView({ session, title, children }: CountdownViewProps): ReactElement {
+export function CountdownView({ title, onStop }: CountdownViewProps): ReactElement {
+    const session = useSession();
+    const { cancelCountdown } = useAppStores().sessionStore.getState();
     const { colors } = useUnistyles().theme;
     const { isNarrow } = useResponsiveLayout();
-    const remainingSec = useSessionQuery(session, getSecondsToDeadline);
+    const remainingSec = useSessionQuery(getSecondsToDeadline);
     const isRest = session.countdownType === 'rest';
     const instruction =
         isRest && remainingSec > RETURN_TO_CENTRE_SEC
@@ -107,7 +111,13 @@ export function CountdownView({ session, title, children }: CountdownViewProps):
                     </Text>
                 </View>
             </View>
-            <Footer>{children}</Footer>
+            <Footer>
+                {isRest ? (
+                    <SessionControls onStop={onStop} />
+                ) : (
+                    <GuardedButton variant="secondary" label="Cancel" onPress={cancelCountdown} />
+                )}
+            </Footer>
         </Screen>
     );
 }

@@ -1,32 +1,38 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ClockDial } from '@/components/dial/clock-dial';
 import { SoundBanner } from '@/components/feedback/sound-banner';
 import { Footer } from '@/components/layout/footer';
 import { getDialFace } from '@/domain/challenges/scope';
 import type { Challenge } from '@/domain/challenges/types';
-import { isAnswerRevealed } from '@/domain/session/queries';
-import type { Session } from '@/domain/session/types';
+import type { ChallengeSettings } from '@/domain/settings';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useSoundNotice } from '@/hooks/use-sound-notice';
 import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
 import type { PromptLayout } from './prompt-layout';
 import { PromptPanel } from './prompt-panel';
+import { SessionControls } from './session-controls';
+import { SessionDial } from './session-dial';
 import { SessionProgress } from './session-progress';
-import { useSessionQuery } from './use-session-query';
 
-type ExerciseViewProps = PropsWithChildren<{
-    session: Session;
+type ExerciseViewProps = {
     challenge: Challenge;
+    settings: ChallengeSettings;
     title: string;
     layout: PromptLayout;
-}>;
+    /** It stays mounted through a countdown, so that the next prompt does not wait for a mount. */
+    isHidden: boolean;
+    onStop(): void;
+};
 
 const styles = StyleSheet.create((theme) => ({
-    screen: { flex: 1, backgroundColor: theme.colors.background },
+    screen: (isHidden: boolean) => ({
+        display: isHidden ? 'none' : 'flex',
+        flex: 1,
+        backgroundColor: theme.colors.background,
+    }),
     // On a short phone, a banner above the dial would leave the dial no height.
     body: (isShort: boolean) => ({
         flex: 1,
@@ -41,30 +47,25 @@ const styles = StyleSheet.create((theme) => ({
 
 /** The running or paused session. It never scrolls: the dial takes the height that is left. */
 export function ExerciseView({
-    session,
     challenge,
+    settings,
     title,
     layout,
-    children,
+    isHidden,
+    onStop,
 }: ExerciseViewProps): ReactElement {
-    const { settings, phaseStartMs, deadlineMs } = session;
     const { pauseSession } = useAppStores().sessionStore.getState();
     const { isShort } = useResponsiveLayout();
     const soundNotice = useSoundNotice(settings.volume);
-    const isRevealed = useSessionQuery(session, isAnswerRevealed);
-    const face = useMemo(() => getDialFace(challenge, settings), [challenge, settings]);
-
-    const prompt = session.state === 'running' ? session.currentPrompt : null;
-    const caption = prompt?.caption ?? challenge.promptCaptions?.[settings.mode];
-    const isIntervalRunning = prompt !== null && session.promptProgress !== null;
+    const caption = challenge.promptCaptions?.[settings.mode];
 
     // Both touch areas repeat the Pause button, so they are not accessibility elements.
     const pauseAreaProps = { accessible: false, tabIndex: -1, onPress: pauseSession } as const;
 
     return (
-        <View style={styles.screen}>
+        <View style={styles.screen(isHidden)}>
             <Pressable {...pauseAreaProps}>
-                <PromptPanel title={title} question={prompt} caption={caption} layout={layout} />
+                <PromptPanel title={title} caption={caption} layout={layout} />
             </Pressable>
             <View style={styles.body(isShort)}>
                 {soundNotice.cause && (
@@ -73,21 +74,12 @@ export function ExerciseView({
                     </View>
                 )}
                 <Pressable {...pauseAreaProps} style={styles.dial}>
-                    <ClockDial
-                        testID="session-dial"
-                        face={face}
-                        targets={isRevealed ? prompt?.targets : undefined}
-                        interval={
-                            isIntervalRunning
-                                ? { startMs: phaseStartMs, endMs: deadlineMs }
-                                : undefined
-                        }
-                    />
+                    <SessionDial face={getDialFace(challenge, settings)} />
                 </Pressable>
             </View>
             <Footer>
-                <SessionProgress session={session} />
-                {children}
+                <SessionProgress />
+                <SessionControls onStop={onStop} />
             </Footer>
         </View>
     );

@@ -12,12 +12,11 @@ import type { Fill, Theme } from '@/theme/tokens';
 
 import { STAY_SIGN_WIDTH, type PromptLayout } from './prompt-layout';
 import { PromptText } from './prompt-text';
+import { useSession } from './session-context';
 import { SessionTitle } from './session-title';
 
 type PromptPanelProps = {
     title: string;
-    /** Null while the session is paused. */
-    question: Question | null;
     /** Hidden while paused, but it keeps its space so that the dial does not move. */
     caption?: string;
     layout: PromptLayout;
@@ -73,10 +72,12 @@ function getPanelFills(question: Question | null, theme: Theme): Fill[] {
     return [{ color: theme.colors.accent, foregroundStyle: 'dark' }];
 }
 
-export function PromptPanel({ title, question, caption, layout }: PromptPanelProps): ReactElement {
+export function PromptPanel({ title, caption, layout }: PromptPanelProps): ReactElement {
     const { theme } = useUnistyles();
     const insets = useSafeAreaInsets();
-    const fills = getPanelFills(question, theme);
+    const session = useSession();
+    const prompt = session.state === 'running' ? session.currentPrompt : null;
+    const fills = getPanelFills(prompt, theme);
     const [upperFill, lowerFill = upperFill] = fills;
     const textColor = upperFill.foregroundStyle === 'light' ? 'onDark' : 'onAccent';
 
@@ -87,7 +88,7 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
             {lowerFill.outline !== undefined && <View style={styles.outline(lowerFill.outline)} />}
             <SessionTitle title={title} color={textColor} />
             <View style={styles.textArea(layout.height)}>
-                {question?.variant === 'stay' && (
+                {prompt?.variant === 'stay' && (
                     <View style={styles.staySign}>
                         <Icon icon={Hand} size={72} color={textColor} />
                         <Text variant="title" color={textColor} maxFontScale={1}>
@@ -95,14 +96,15 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
                         </Text>
                     </View>
                 )}
-                {question ? (
+                {prompt && (
                     <PromptText
-                        text={question.text}
+                        text={prompt.text}
                         layout={layout}
                         upperColor={theme.foregroundColors[upperFill.foregroundStyle]}
                         lowerColor={theme.foregroundColors[lowerFill.foregroundStyle]}
                     />
-                ) : (
+                )}
+                {session.state === 'paused' && (
                     <Text role="heading" variant="display" style={styles.paused}>
                         Paused
                     </Text>
@@ -116,7 +118,7 @@ export function PromptPanel({ title, question, caption, layout }: PromptPanelPro
                     maxFontScale={1.15}
                     style={styles.caption}
                 >
-                    {question && caption}
+                    {prompt && (prompt.caption ?? caption)}
                 </Text>
             )}
         </View>

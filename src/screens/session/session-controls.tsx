@@ -4,14 +4,12 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/buttons/button';
 import { GuardedButton } from '@/components/buttons/guarded-button';
 import { MaxFontScaleContext } from '@/components/primitives/font-scale';
-import type { Session } from '@/domain/session/types';
 import { useAppStores } from '@/hooks/use-app-stores';
-
-type SessionControlsProps = Pick<Session, 'state' | 'countdownType'> & { onStop(): void };
 
 const styles = StyleSheet.create((theme) => ({
     row: { flexDirection: 'row', gap: theme.space(3) },
@@ -20,22 +18,16 @@ const styles = StyleSheet.create((theme) => ({
     stopControl: { flex: 5 },
 }));
 
-export function SessionControls({
-    state,
-    countdownType,
-    onStop,
-}: SessionControlsProps): ReactElement {
-    const { pauseSession, resumeSession, cancelCountdown } = useAppStores().sessionStore.getState();
-
-    if (state === 'countdown' && countdownType !== 'rest') {
-        return <GuardedButton variant="secondary" label="Cancel" onPress={cancelCountdown} />;
-    }
+export function SessionControls({ onStop }: { onStop(): void }): ReactElement {
+    const { sessionStore } = useAppStores();
+    const { pauseSession, resumeSession } = sessionStore.getState();
+    const isPaused = useStore(sessionStore, ({ session }) => session?.state === 'paused');
 
     return (
         <MaxFontScaleContext value={1}>
             <View style={styles.row}>
                 <View style={styles.mainControl}>
-                    {state === 'paused' ? (
+                    {isPaused ? (
                         <GuardedButton
                             size="large"
                             icon={Play}

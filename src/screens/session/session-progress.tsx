@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Figure } from '@/components/layout/figure';
 import { formatDuration, formatInteger, pluralizeNoun } from '@/domain/format';
 import { getElapsedSec } from '@/domain/session/queries';
-import type { Session } from '@/domain/session/types';
 import { useResponsiveLayout } from '@/theme/use-responsive-layout';
 
-import { useSessionQuery } from './use-session-query';
+import { useSession, useSessionQuery } from './session-context';
+
+type ProgressFiguresProps = { elapsedSec: number; durationSec: number; promptCount: number };
 
 const styles = StyleSheet.create((theme) => ({
     progress: { gap: theme.space(2), paddingHorizontal: theme.space(2) },
@@ -29,10 +30,12 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-export function SessionProgress({ session }: { session: Session }): ReactElement {
+function ProgressFigures({
+    elapsedSec,
+    durationSec,
+    promptCount,
+}: ProgressFiguresProps): ReactElement {
     const { isShort } = useResponsiveLayout();
-    const elapsedSec = useSessionQuery(session, getElapsedSec);
-    const durationSec = session.settings.durationMin * 60;
 
     return (
         <View style={styles.progress}>
@@ -49,8 +52,8 @@ export function SessionProgress({ session }: { session: Session }): ReactElement
                     <Figure
                         isInline={isShort}
                         testID="prompt-count"
-                        value={formatInteger(session.promptCount)}
-                        label={pluralizeNoun('prompt', session.promptCount)}
+                        value={formatInteger(promptCount)}
+                        label={pluralizeNoun('prompt', promptCount)}
                     />
                 </View>
             </View>
@@ -58,5 +61,20 @@ export function SessionProgress({ session }: { session: Session }): ReactElement
                 <View style={styles.bar(Math.round((elapsedSec / durationSec) * 100))} />
             </View>
         </View>
+    );
+}
+
+/** Its figures are deferred, so that a new prompt and its target render before them. */
+export function SessionProgress(): ReactElement {
+    const session = useSession();
+    const elapsedSec = useDeferredValue(useSessionQuery(getElapsedSec));
+    const promptCount = useDeferredValue(session.promptCount);
+
+    return (
+        <ProgressFigures
+            elapsedSec={elapsedSec}
+            durationSec={session.settings.durationMin * 60}
+            promptCount={promptCount}
+        />
     );
 }

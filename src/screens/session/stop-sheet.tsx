@@ -8,10 +8,9 @@ import { getDurationSec, isLoggable } from '@/domain/session/result';
 import { stopSession } from '@/domain/session/transitions';
 import type { Session } from '@/domain/session/types';
 
-import { useSessionQuery } from './use-session-query';
+import { useSessionQuery } from './session-context';
 
 type StopSheetProps = {
-    session: Session;
     onStop(): void;
     onResume(): void;
     onDismiss(): void;
@@ -27,8 +26,8 @@ function describeResult(session: Session, nowMs: number): string {
     return `You have done ${steps} in ${formatDuration(getDurationSec(result))}. ${outcome}`;
 }
 
-export function StopSheet({ session, onStop, onResume, onDismiss }: StopSheetProps): ReactElement {
-    const message = useSessionQuery(session, describeResult);
+export function StopSheet({ onStop, onResume, onDismiss }: StopSheetProps): ReactElement {
+    const message = useSessionQuery(describeResult);
 
     return (
         <Sheet title="Stop now?" message={message} onDismiss={onDismiss}>
