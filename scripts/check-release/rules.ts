@@ -6,7 +6,7 @@ import type { PermissionEntry } from './native-projects';
 
 const ENTRY_PATH = '/index.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e)\/|\.test\.\w+$/;
-const MAX_ANDROID_BUNDLE_BYTES = 6_500_000;
+export const MAX_ANDROID_BUNDLE_BYTES = 6_500_000;
 const RELEASE_PERMISSIONS = [
     'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.VIBRATE',
