@@ -53,7 +53,7 @@ describe('confirmation', () => {
         [2, 0, 'This removes both sessions from this phone'],
         [84, 0, 'This removes all 84 sessions from this phone and cannot be undone.'],
         [0, 1, 'This removes 1 session that could not be read from this phone'],
-        [3, 2, 'This removes all 3 sessions and 2 sessions that could not be read from this phone'],
+        [3, 2, 'This removes all 3 sessions and 2 more that could not be read from this phone'],
     ])(
         'describes %i entries and %i unreadable records',
         (entryCount, unreadableCount, expected) => {

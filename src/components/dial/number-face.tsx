@@ -96,7 +96,7 @@ export function NumberTarget({ position, isFirst, label }: NumberTargetProps): R
                 <DialText
                     {...getPoint(position, 76)}
                     text={label}
-                    fontSize={label.length === 1 ? 32 : 23}
+                    fontSize={label.length === 1 ? 32 : 20}
                     color={isFirst ? colors.accentOutline : colors.text}
                 />
             )}

@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/format';
+import { formatCount, formatInteger } from '@/domain/format';
 
 function describeEntries(entryCount: number): string {
     switch (entryCount) {
@@ -18,7 +18,11 @@ export function describeDeletion(entryCount: number, unreadableCount: number): s
         phrases.push(describeEntries(entryCount));
     }
     if (unreadableCount > 0) {
-        phrases.push(`${formatCount(unreadableCount, 'session')} that could not be read`);
+        const count =
+            entryCount > 0
+                ? `${formatInteger(unreadableCount)} more`
+                : formatCount(unreadableCount, 'session');
+        phrases.push(`${count} that could not be read`);
     }
 
     return phrases.length === 0

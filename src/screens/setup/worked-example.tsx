@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { ClockDial } from '@/components/dial/clock-dial';
 import { Text } from '@/components/primitives/text';
@@ -9,6 +10,10 @@ import type { ChallengeSettings } from '@/domain/settings';
 
 type WorkedExampleProps = { challenge: Challenge; settings: ChallengeSettings };
 
+const styles = StyleSheet.create((theme) => ({
+    sentence: { maxWidth: theme.space(76), alignSelf: 'center' },
+}));
+
 export function WorkedExample({ challenge, settings }: WorkedExampleProps): ReactElement {
     const scope = getPromptScope(challenge, settings.level, settings.clockArea);
     const { targets, sentence } = challenge.createExample(scope, MODE_VERBS[settings.mode]);
@@ -16,7 +21,7 @@ export function WorkedExample({ challenge, settings }: WorkedExampleProps): Reac
     return (
         <>
             <ClockDial size={236} face={getDialFace(challenge, settings)} targets={targets} />
-            <Text variant="bodyStrong" align="center">
+            <Text variant="bodyStrong" align="center" style={styles.sentence}>
                 {sentence}
             </Text>
         </>
