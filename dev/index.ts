@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// This must load before Unistyles does.
+import './media-queries';
 
 import { registerApp } from '@/register-app';
 

@@ -117,3 +117,19 @@ test('Light ignores a change of the system theme', async ({ page }) => {
 
     await expect.poll(() => getHeadingColors(page, 'Settings')).toEqual(LIGHT_COLORS);
 });
+
+test('text follows a change of system theme that coincides with a render', async ({ page }) => {
+    await openPreview(page, '/activity', { scenario: 'history' });
+    const title = page.getByRole('heading', { name: 'Activity' });
+
+    for (let index = 1; index <= 10; index += 1) {
+        const isDark = index % 2 === 1;
+        // Scrolling makes the list render other rows in the next frame.
+        await page.evaluate(() =>
+            document.querySelectorAll('div').forEach((view) => view.scrollBy(0, 600)),
+        );
+        await page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' });
+
+        await expect(title).toHaveCSS('color', isDark ? WHITE : BLACK);
+    }
+});

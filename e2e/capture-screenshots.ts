@@ -20,7 +20,10 @@ function scrollToNextPage(page: Page) {
     return page.evaluate(() => {
         const scrollView = document
             .elementsFromPoint(innerWidth / 2, innerHeight * 0.4)
-            .find((element) => getComputedStyle(element).overflowY === 'auto');
+            .find(
+                (element) =>
+                    element.tagName === 'DIV' && getComputedStyle(element).overflowY === 'auto',
+            );
         const sheet = document.querySelector('[aria-modal]');
         if (!scrollView || (sheet && !sheet.contains(scrollView))) {
             return false;
