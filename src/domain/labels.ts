@@ -53,7 +53,11 @@ export const REST_SCHEDULE_NAMES: Record<RestSchedule, string> = {
 };
 
 /** Level, interval and length, followed by each other setting that differs from `defaults`. */
-export function describeSettings(settings: ChallengeSettings, defaults: ChallengeSettings): string {
+export function describeSettings(
+    settings: ChallengeSettings,
+    defaults: ChallengeSettings,
+    separator = ' · ',
+): string {
     const optionalParts: [keyof ChallengeSettings, string][] = [
         ['mode', MODE_NAMES[settings.mode]],
         ['language', LANGUAGE_NAMES[settings.language]],
@@ -72,5 +76,5 @@ export function describeSettings(settings: ChallengeSettings, defaults: Challeng
         formatInterval(settings.intervalSec),
         `${settings.durationMin} min`,
         ...changedParts,
-    ].join(' · ');
+    ].join(separator);
 }

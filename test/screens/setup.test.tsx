@@ -114,9 +114,9 @@ it('shows the safety advice', () => {
 });
 
 it.each([
-    ['simple-colours', { level: 2 }, '6 colours'],
+    ['simple-colours', { level: 2 }, 'Uses 6 colours'],
     ['clock-numbers', { level: 2 }, 'All 12 numbers'],
-    ['clock-numbers', { level: 2, clockArea: 'front' }, '7 numbers'],
+    ['clock-numbers', { level: 2, clockArea: 'front' }, 'Uses 7 numbers'],
     ['clock-numbers', { level: 3 }, 'Two steps in each interval'],
     ['clock-times', { level: 2 }, 'Any time, with cross-over steps'],
     ['clock-times', { level: 3 }, 'Add minutes, with cross-over steps'],

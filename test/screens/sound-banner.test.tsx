@@ -9,7 +9,7 @@ const BANNER_TEXT = 'Sound is off — prompts are shown on screen only';
 describe.each([
     ['silent mode', { isSilentMode: true }, 100, 'Play sound anyway'],
     ['media volume 0', { isMediaVolumeZero: true }, 100, 'Turn up your phone’s volume.'],
-    ['challenge volume 0', {}, 0, 'Turn up the volume in this challenge’s Options.'],
+    ['challenge volume 0', {}, 0, 'Turn up the volume in Audio options.'],
 ])('with %s', (_cause, muteStatus, volume, expectedRemedy) => {
     function renderMutedSetup() {
         const services = renderSetup('clock-numbers', { volume });

@@ -8,7 +8,7 @@ import { Banner } from './banner';
 type SoundBannerProps = { cause: SoundOffCause | null; onPlayAnyway(): void; isCompact?: boolean };
 
 const ADVICE: Record<SoundOffCause, string | undefined> = {
-    challengeVolume: 'Turn up the volume in this challenge’s Options.',
+    challengeVolume: 'Turn up the volume in Audio options.',
     mediaVolume: 'Turn up your phone’s volume.',
     playbackFailure: 'The last sound could not be played.',
     silentMode: undefined,

@@ -55,7 +55,7 @@ export function RangeSlider({
                     onValueChange={onChange}
                     tapToSeek
                     minimumTrackTintColor={theme.colors.accentStroke}
-                    maximumTrackTintColor={theme.colors.border}
+                    maximumTrackTintColor={theme.colors.surfaceRaised}
                     thumbTintColor={theme.colors.text}
                     thumbSize={28}
                     style={{ height: theme.minTouchSize }}

@@ -26,7 +26,7 @@ export function NavigationBar({ onBack, title, action }: NavigationBarProps): Re
     const { isNarrow } = useResponsiveLayout();
 
     return (
-        <MaxFontScaleContext value={1.15}>
+        <MaxFontScaleContext value={1}>
             <View style={styles.bar}>
                 <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
                 <View style={styles.title}>

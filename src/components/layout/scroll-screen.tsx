@@ -34,7 +34,7 @@ const styles = StyleSheet.create((theme) => ({
         paddingTop: theme.space(1),
         paddingBottom: theme.space(4) + bottomInset,
     }),
-    noticeViewport: { flexGrow: 0, maxHeight: '38%' },
+    noticeViewport: { flexGrow: 0, maxHeight: '47%' },
     notices: { gap: theme.space(2), paddingHorizontal: theme.space(4), paddingTop: theme.space(2) },
 }));
 

@@ -44,5 +44,5 @@ export function describePairLevel(scope: PromptScope, pluralNoun = 'numbers'): s
         return 'Two steps in each interval';
     }
     const positionCount = scope.allowedPositions.length;
-    return positionCount === 12 ? `All 12 ${pluralNoun}` : `${positionCount} ${pluralNoun}`;
+    return positionCount === 12 ? `All 12 ${pluralNoun}` : `Uses ${positionCount} ${pluralNoun}`;
 }

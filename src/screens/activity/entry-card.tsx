@@ -22,7 +22,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export function EntryCard({ entry, onPress, onDelete }: EntryCardProps): ReactElement {
-    const { isNarrow, isStacked } = useResponsiveLayout();
+    const { isNarrow, isStacked, listSeparator } = useResponsiveLayout();
     const challenge = getChallenge(entry.challengeId);
     const steps = formatCount(entry.steps, 'step');
     const details = [
@@ -43,7 +43,7 @@ export function EntryCard({ entry, onPress, onDelete }: EntryCardProps): ReactEl
             <View style={styles.texts}>
                 <Text variant="cardTitle">{challenge.name}</Text>
                 <Text variant="caption" color="textMuted">
-                    {details.join(' · ')}
+                    {details.join(listSeparator)}
                 </Text>
                 {isNarrow && <Text variant="captionStrong">{steps}</Text>}
                 {entry.note !== '' && (

@@ -23,9 +23,9 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactElement {
-    const { isNarrow, isStacked } = useResponsiveLayout();
+    const { isNarrow, isStacked, listSeparator } = useResponsiveLayout();
     const { settings } = useChallengeSettings(challenge);
-    const settingsText = describeSettings(settings, getDefaultSettings(challenge));
+    const settingsText = describeSettings(settings, getDefaultSettings(challenge), listSeparator);
 
     return (
         <TouchableCard

@@ -27,6 +27,7 @@ type ShortcutCardProps = {
 
 const styles = StyleSheet.create((theme) => ({
     texts: { flex: 1 },
+    stackedBadge: { paddingTop: theme.space(3) },
     badge: (size: number) => ({
         width: size,
         height: size,
@@ -45,6 +46,7 @@ function ShortcutCard({
     onPress,
 }: ShortcutCardProps): ReactElement {
     const { isNarrow, isStacked } = useResponsiveLayout();
+    const badge = <View style={styles.badge(isNarrow ? 52 : 64)}>{icon}</View>;
 
     return (
         <TouchableCard
@@ -62,8 +64,9 @@ function ShortcutCard({
                 <Text variant="caption" color="onAccentMuted">
                     {caption}
                 </Text>
+                {isStacked && <View style={styles.stackedBadge}>{badge}</View>}
             </View>
-            {!isStacked && <View style={styles.badge(isNarrow ? 52 : 64)}>{icon}</View>}
+            {!isStacked && badge}
         </TouchableCard>
     );
 }
@@ -82,6 +85,7 @@ export function FirstLaunchCard(): ReactElement {
 
 export function GoAgainCard({ challenge }: { challenge: Challenge }): ReactElement {
     const { settings } = useChallengeSettings(challenge);
+    const { listSeparator } = useResponsiveLayout();
     const soundNotice = useSoundNotice(settings.volume);
     const startSession = useStartSession(challenge);
 
@@ -98,7 +102,7 @@ export function GoAgainCard({ challenge }: { challenge: Challenge }): ReactEleme
         <ShortcutCard
             overline="Go again"
             title={challenge.name}
-            caption={describeSettings(settings, getDefaultSettings(challenge))}
+            caption={describeSettings(settings, getDefaultSettings(challenge), listSeparator)}
             icon={<Icon icon={Play} size={26} color="onDark" isFilled />}
             onPress={handlePress}
         />

@@ -15,7 +15,7 @@ const CONFIRMATION_WORD = 'DELETE';
 const INSTRUCTION = `Type ${CONFIRMATION_WORD} to confirm`;
 
 const styles = StyleSheet.create((theme) => ({
-    field: { fontFamily: theme.fonts.bold, fontSize: theme.typography.cardTitle.fontSize },
+    field: { fontFamily: theme.fonts.bold },
 }));
 
 export function DeleteAllSheet({ onDeleted, onDismiss }: DeleteAllSheetProps): ReactElement {

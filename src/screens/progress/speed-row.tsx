@@ -38,7 +38,7 @@ function describeFirstSetting(setting: SpeedSetting, unit: 's' | 'seconds'): str
 }
 
 export function SpeedRow({ setting }: { setting: SpeedSetting }): ReactElement {
-    const { isNarrow, isStacked } = useResponsiveLayout();
+    const { isNarrow, isStacked, listSeparator } = useResponsiveLayout();
     const { challengeId, level, mode, intervalSec } = setting.latestEntry;
     const challenge = getChallenge(challengeId);
     const details = [`Level ${level}`, MODE_NAMES[mode]];
@@ -55,7 +55,7 @@ export function SpeedRow({ setting }: { setting: SpeedSetting }): ReactElement {
             <View style={styles.names}>
                 <Text variant="bodyStrong">{challenge.name}</Text>
                 <Text variant="caption" color="textMuted">
-                    {details.join(isStacked ? ', ' : ' · ')}
+                    {details.join(listSeparator)}
                 </Text>
             </View>
             <View style={isStacked ? styles.stackedValues : styles.values}>

@@ -42,7 +42,8 @@ const styles = StyleSheet.create((theme) => ({
     }),
     outline: (borderColor: string) => ({
         ...StyleSheet.absoluteFillObject,
-        borderBottomWidth: 2,
+        borderWidth: 2,
+        borderTopWidth: 0,
         borderBottomLeftRadius: theme.radius.panel,
         borderBottomRightRadius: theme.radius.panel,
         borderColor,

@@ -45,7 +45,7 @@ export function SetupNotices({ challenge, onChangeInterval }: SetupNoticesProps)
             {intervalSec < spokenIntervalSec && (
                 <Banner
                     icon={Bell}
-                    message="Too fast to speak. A tone replaces the voice, and you read each prompt on screen."
+                    message="Too fast to speak. A tone replaces the voice."
                     action={{
                         label: `Slow to ${formatInterval(spokenIntervalSec, 'seconds')}`,
                         onPress: () => onChangeInterval(spokenIntervalSec),
@@ -53,10 +53,7 @@ export function SetupNotices({ challenge, onChangeInterval }: SetupNoticesProps)
                 />
             )}
             {isUnsaved && (
-                <Banner
-                    message="Could not save these settings"
-                    advice="You can still start. Free some space to keep them."
-                />
+                <Banner message="Could not save these settings" advice="You can still start." />
             )}
             <View style={styles.safetyLine}>
                 <Icon icon={ShieldCheck} size={18} color="textMuted" />
