@@ -9,8 +9,6 @@ export default defineConfig({
     testDir: 'e2e',
     fullyParallel: true,
     forbidOnly: true,
-    // A machine that stalls for a whole interval pauses the session under test, as designed.
-    retries: process.env.CI ? 1 : 0,
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'dot',
